@@ -1,0 +1,39 @@
+import { fileURLToPath } from 'node:url';
+import compression from 'compression';
+import express from 'express';
+import helmet from 'helmet';
+import { LIMITS } from '../domain/limits.js';
+import { respond } from './controllers/respond.js';
+import { authorize } from './middleware/authorize.js';
+import { sendError, unknownRoute } from './middleware/errors.js';
+import { routes } from './routes/index.js';
+import { describeRoutes } from './routes/shared/openapi.js';
+
+const WEB_BUILD = fileURLToPath(new URL('../dist/web', import.meta.url));
+
+// Whatever the Content-Type says: a body that was quietly ignored would make a PUT change nothing.
+const bodyOptions = { limit: LIMITS.requestBytes, type: () => true };
+const [readJson, readFile] = [express.json(bodyOptions), express.raw(bodyOptions)];
+
+// Upgrading requests would blank the app on plain HTTP over a company's own Wi-Fi.
+const contentSecurityPolicy = { directives: { upgradeInsecureRequests: null } };
+
+/** `runtime` is `{db, signingKey, mailer, settings}`. */
+export function createApp(runtime) {
+  const app = express().disable('etag');
+  app.use(helmet({ contentSecurityPolicy }), compression({ level: 1, threshold: '8kb' }));
+
+  let description;
+  app.get('/health', (_request, response) => response.json({ ok: true }));
+  app.get('/openapi.json', (_request, response) => response.json((description ??= describeRoutes(routes))));
+  for (const route of routes) {
+    app[route.method](
+      route.path,
+      authorize(runtime, route.permission),
+      route.takesFile ? readFile : readJson,
+      respond(route),
+    );
+  }
+
+  return app.use(express.static(WEB_BUILD), unknownRoute, sendError);
+}

@@ -1,0 +1,54 @@
+import { sql } from 'kysely';
+import { z } from 'zod';
+import { date, id } from '../../domain/fields.js';
+import { invalidField } from '../../domain/refusal.js';
+
+/** What a cursor may hold for each SQL type. */
+export const CURSOR_VALUES = {
+  text: z.string().regex(/^[^\0\ud800-\udfff]*$/u),
+  bigint: z.int(),
+  numeric: z.string().regex(/^-?\d{1,60}(\.\d{1,30})?$/),
+  date,
+  uuid: id,
+  timestamptz: z.iso.datetime({ offset: true }).refine((value) => value >= '1000'),
+};
+
+export const writeCursor = (values) => Buffer.from(JSON.stringify(values)).toString('base64url');
+
+export function readCursor(cursor, types) {
+  try {
+    const values = JSON.parse(Buffer.from(cursor, 'base64url').toString());
+    return z.tuple(types.map((type) => CURSOR_VALUES[type])).parse(values);
+  } catch {
+    throw invalidField('cursor', 'That cursor does not belong to this list');
+  }
+}
+
+/**
+ * One page of a query, at the same cost however deep. `keys` maps the columns that order it, and that together tell
+ * rows apart, to their SQL types.
+ */
+export async function pageOf(query, { keys, descending = false }, { cursor, limit }) {
+  const columns = Object.keys(keys).map((column) => sql.ref(column));
+  const types = Object.values(keys);
+  const asJson = columns.map((column, index) => (types[index] === 'numeric' ? sql`${column}::text` : column));
+  let page = query.select(sql`json_build_array(${sql.join(asJson)})`.as('pageKey')).limit(limit + 1);
+  for (const column of columns) page = page.orderBy(column, descending ? 'desc' : 'asc');
+  if (cursor) {
+    const values = readCursor(cursor, types).map((value, index) => sql`${value}::${sql.raw(types[index])}`);
+    page = page.where(sql`(${sql.join(columns)}) ${sql.raw(descending ? '<' : '>')} (${sql.join(values)})`);
+  }
+  const rows = await page.execute();
+  return {
+    items: rows.slice(0, limit).map(({ pageKey, ...item }) => item),
+    nextCursor: rows.length > limit ? writeCursor(rows[limit - 1].pageKey) : null,
+  };
+}
+
+/** Applies each `[column, operator, value]` whose value was given. */
+export const filtered = (query, conditions) =>
+  conditions.reduce(
+    (narrowed, [column, operator, value]) =>
+      value == null ? narrowed : narrowed.where(column, operator, value),
+    query,
+  );

@@ -1,0 +1,18 @@
+import { accountRoutes } from './accounts.js';
+import { journalRoutes } from './journal.js';
+import { logisticsRoutes } from './logistics.js';
+import { masterListRoutes } from './masters.js';
+import { purchasingRoutes } from './purchasing.js';
+import { reportRoutes } from './reports.js';
+import { stockRoutes } from './stock.js';
+
+/** Every route, as data: the server mounts this table and /openapi.json describes it. */
+export const routes = [
+  ...accountRoutes,
+  ...journalRoutes,
+  ...logisticsRoutes,
+  ...masterListRoutes,
+  ...purchasingRoutes,
+  ...reportRoutes,
+  ...stockRoutes,
+];

@@ -1,0 +1,65 @@
+import { randomUUID } from 'node:crypto';
+import { companySchema, currencyDecimalsOf } from '../../../domain/company.js';
+import { conflict } from '../../../domain/refusal.js';
+import { companyContext } from '../context.js';
+import { openAccounts } from '../ledger/accounts.js';
+import { warehouses } from '../masters/places.js';
+import { createRecord } from '../masters/records.js';
+import { changesTo } from '../records/changes.js';
+import { checkSameCreate, fingerprintOf } from '../records/retries.js';
+import { fromCompany } from '../records/tables.js';
+import { members } from './members.js';
+import { startSession } from './sessions.js';
+import { companiesOf, companyOf, readMe } from './users.js';
+
+async function insertCompany(db, userId, input) {
+  const { id = randomUUID(), defaultWarehouse, ...fields } = input;
+  const company = await db
+    .insertInto('companies')
+    .values({
+      id,
+      ...fields,
+      currencyDecimals: currencyDecimalsOf(input.currency),
+      fingerprint: fingerprintOf(input),
+    })
+    .onConflict((clash) => clash.doNothing())
+    .returningAll()
+    .executeTakeFirst();
+  if (!company) {
+    const earlier = await companiesOf(db, userId).where('c.id', '=', id).executeTakeFirst();
+    checkSameCreate(earlier ?? {}, input);
+    return earlier;
+  }
+
+  const context = companyContext(db, company, { id: userId, role: 'owner' });
+  const { user } = await readMe(db, userId);
+  await createRecord(context, members, { email: user.email, role: 'owner', active: true });
+  await openAccounts(context);
+  if (defaultWarehouse) await createRecord(context, warehouses, { name: defaultWarehouse });
+  return { ...company, role: 'owner' };
+}
+
+export async function createCompany(runtime, userId, input) {
+  const company = await runtime.db.transaction().execute((db) => insertCompany(db, userId, input));
+  return { company: companyOf(company), ...(await startSession(runtime, userId, company)) };
+}
+
+export async function updateCompany(context, body) {
+  const { db, company } = context;
+  const changes = await changesTo(company, body, companySchema);
+  if (!changes) return companyOf(company);
+  if (
+    changes.currency !== company.currency &&
+    (await fromCompany(context, 'documents').select('id').limit(1).executeTakeFirst())
+  ) {
+    const message = 'The currency cannot change once there are documents';
+    throw conflict('in_use', message, { currency: message });
+  }
+  const updated = await db
+    .updateTable('companies')
+    .set({ ...changes, currencyDecimals: currencyDecimalsOf(changes.currency), version: company.version + 1 })
+    .where('id', '=', company.id)
+    .returningAll()
+    .executeTakeFirst();
+  return companyOf(updated);
+}

@@ -1,0 +1,36 @@
+import { memberSchema } from '../../../domain/company.js';
+import { conflict, forbidden, invalidField } from '../../../domain/refusal.js';
+import { fromCompany } from '../records/tables.js';
+import { userWithEmail } from './users.js';
+
+const isOwner = (member) => member?.role === 'owner';
+
+/** `after` is undefined for a member who is being removed, and `before` for a new one. */
+async function checkOwnerRules(context, before, after) {
+  if ((isOwner(before) || isOwner(after)) && !isOwner(context.user)) {
+    throw forbidden('Only an owner can make or change an owner');
+  }
+  if (!isOwner(before) || (isOwner(after) && after.active)) return;
+  const anotherOwner = await fromCompany(context, 'members')
+    .select('id')
+    .where((where) => where.and({ role: 'owner', active: true }))
+    .where('id', '<>', before.id)
+    .executeTakeFirst();
+  if (!anotherOwner)
+    throw conflict('last_owner', 'A company always keeps an owner. Make someone else an owner first.');
+}
+
+export const members = {
+  entity: 'members',
+  schema: memberSchema,
+  namedBy: 'email',
+  searchedBy: ['role'],
+  async prepare(context, member, { existing }) {
+    await checkOwnerRules(context, existing, member);
+    if (existing && existing.email !== member.email) {
+      throw invalidField('email', 'An address cannot change. Invite the new one and remove this one.');
+    }
+    return { ...member, userId: (await userWithEmail(context.db, member.email)).id };
+  },
+  beforeDelete: (context, member) => checkOwnerRules(context, member),
+};

@@ -1,0 +1,100 @@
+// A document's row keeps what was entered (`details`, `lines`) apart from what its actions have worked out since
+// (`results`, `lineResults`), so that the database can freeze the first part. Everyone else sees the two merged.
+import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
+import { ENTITIES } from '../../../domain/references.js';
+import { notFound } from '../../../domain/refusal.js';
+import { fromCompany, onRecord } from '../records/tables.js';
+
+const withResults = (lines, lineResults) =>
+  lineResults ? lines.map((line, index) => ({ ...line, ...lineResults[index] })) : lines;
+
+export const documentOf = ({ companyId, seq, details, results, lines, lineResults, ...columns }) => ({
+  ...columns,
+  ...details,
+  ...results,
+  ...(lines && { lines: withResults(lines, lineResults) }),
+});
+
+const contentColumns = ({ date, lines, ...details }) => ({
+  date,
+  details: JSON.stringify(details),
+  lines: lines ? JSON.stringify(lines) : null,
+  lineCount: lines?.length ?? 0,
+});
+
+/** Decimals and dates as a later read of the row would give them. */
+const asStored = (json) => json && JSON.parse(json);
+
+export const findDocumentRow = (context, id) =>
+  fromCompany(context, 'documents').selectAll().where('id', '=', id).executeTakeFirst();
+
+export async function requireDocument(context, entity, id) {
+  const row = await findDocumentRow(context, id);
+  if (row?.entity !== entity) throw notFound(ENTITIES[entity].noun);
+  return documentOf(row);
+}
+
+export async function insertDocument({ db, company, user, now }, { id = randomUUID(), content, ...columns }) {
+  const row = await db
+    .insertInto('documents')
+    .values({
+      ...columns,
+      ...contentColumns(content),
+      id,
+      companyId: company.id,
+      createdBy: user.id,
+      createdAt: now,
+    })
+    .returningAll()
+    .executeTakeFirst();
+  return documentOf(row);
+}
+
+export async function replaceContent({ db, company }, document, content) {
+  const row = await onRecord(db.updateTable('documents'), company, document.id)
+    .set({ ...contentColumns(content), version: document.version + 1 })
+    .returningAll()
+    .executeTakeFirst();
+  return documentOf(row);
+}
+
+/** Sets columns such as `status`, adds to `results`, and replaces `lineResults` (one per line). Gives the document. */
+export async function updateDocument(
+  { db, company },
+  document,
+  { results, lineResults, history, ...columns },
+) {
+  const [resultsJson, linesJson, historyJson] = [results, lineResults, history].map((part) =>
+    JSON.stringify(part),
+  );
+  const version = document.version + 1;
+  await onRecord(db.updateTable('documents'), company, document.id)
+    .set({
+      ...columns,
+      version,
+      history: historyJson,
+      lineResults: linesJson,
+      results: resultsJson && sql`results || ${resultsJson}::jsonb`,
+    })
+    .execute();
+  return {
+    ...document,
+    ...columns,
+    ...asStored(resultsJson),
+    ...(history && { history }),
+    ...(lineResults && { lines: withResults(document.lines, asStored(linesJson)) }),
+    version,
+  };
+}
+
+/** A document as the API gives it. */
+export async function presentAll(context, type, documents) {
+  const replies = documents.map(({ entity, fingerprint, history, ...document }) => ({
+    ...document,
+    history: history.map(({ action, doneBy, doneAt }) => ({ action, doneBy, doneAt })),
+  }));
+  return type.present ? type.present(context, replies) : replies;
+}
+
+export const present = async (context, type, document) => (await presentAll(context, type, [document]))[0];

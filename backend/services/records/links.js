@@ -1,0 +1,53 @@
+import { sql } from 'kysely';
+import { ENTITIES, referencesIn } from '../../../domain/references.js';
+import { counted, listed } from '../../../domain/words.js';
+import { tableOf } from '../../db/sql.js';
+import { fromCompany } from './tables.js';
+
+const targetsOf = (record) =>
+  new Set(referencesIn(record).flatMap(({ entity, ids }) => (entity === 'users' ? [] : ids)));
+
+const linksOnlyIn = (ownerId, targets, others) =>
+  [...targets].filter((targetId) => !others.has(targetId)).map((targetId) => ({ ownerId, targetId }));
+
+/** Records what saved records point to. A change is `{id, before, after}`; a new record has no `before`. */
+export async function relink({ db, company }, entity, changes) {
+  const sides = changes.map(({ id, before, after }) => ({
+    id,
+    before: targetsOf(before),
+    after: targetsOf(after),
+  }));
+  const added = sides.flatMap(({ id, before, after }) => linksOnlyIn(id, after, before));
+  const dropped = sides.flatMap(({ id, before, after }) => linksOnlyIn(id, before, after));
+  const table = (links) => tableOf('link', links, { targetId: 'uuid', ownerId: 'uuid' });
+  if (dropped.length) {
+    await sql`
+      delete from record_links l using ${table(dropped)}
+      where (l.company_id, l.target_id, l.owner_entity, l.owner_id)
+        = (${company.id}, link.target_id, ${entity}, link.owner_id)`.execute(db);
+  }
+  if (added.length) {
+    await sql`
+      insert into record_links (company_id, owner_entity, target_id, owner_id)
+      select ${company.id}, ${entity}, link.* from ${table(added)} on conflict do nothing`.execute(db);
+  }
+}
+
+/** How many records of each entity point to a record. */
+export const usesOf = (context, id) =>
+  fromCompany(context, 'recordLinks')
+    .select(['ownerEntity as entity', sql`count(*)`.as('count')])
+    .where('targetId', '=', id)
+    .groupBy('ownerEntity')
+    .orderBy('ownerEntity')
+    .execute();
+
+/** "Used in 3 documents" or, where only other lists use it, "Used in 2 products". */
+export function usedInMessage(uses) {
+  const documents = uses.reduce(
+    (total, { entity, count }) => total + (ENTITIES[entity].isDocument ? count : 0),
+    0,
+  );
+  if (documents) return `Used in ${counted(documents, 'document')}`;
+  return `Used in ${listed(uses.map(({ entity, count }) => counted(count, ENTITIES[entity].noun)))}`;
+}

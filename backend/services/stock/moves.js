@@ -1,0 +1,100 @@
+import { sql } from 'kysely';
+import { amountText, Decimal, qtyText, unitCostText } from '../../../domain/decimal.js';
+import { filtered, pageOf, readCursor, writeCursor } from '../../db/paging.js';
+import { inSnapshot } from '../../db/sql.js';
+import { fromCompany } from '../records/tables.js';
+
+const MOVES_SHOWN = 200;
+const NEWEST_FIRST = { keys: { 'm.date': 'date', 'm.seq': 'bigint' }, descending: true };
+
+const REMAINING_QTY = sql`(
+  select coalesce(sum((
+    select qty from stock_layers l where (l.company_id, l.product_id, l.warehouse_id, l.date, l.move_seq)
+      = (m.company_id, m.product_id, m.warehouse_id, (layer ->> 'date')::date, m.seq))), 0)
+  from json_array_elements(m.layers) layer where m.kind = 'in')`.as('remainingQty');
+
+const movesWhere = (context, { productId, warehouseId, shelfId, sourceId, from, to, afterSeq, upToSeq }) =>
+  filtered(fromCompany(context, 'stockMoves as m'), [
+    ['m.productId', '=', productId],
+    ['m.warehouseId', '=', warehouseId],
+    ['m.shelfId', '=', shelfId],
+    ['m.sourceId', '=', sourceId],
+    ['m.date', '>=', from],
+    ['m.date', '<=', to],
+    ['m.seq', '>', afterSeq],
+    ['m.seq', '<=', upToSeq],
+  ]);
+
+const moveOf = ({ companyId, seq, layers, qtyBase, value, remainingQty, ...move }, decimals) => ({
+  id: String(seq),
+  ...move,
+  qtyBase: qtyText(qtyBase),
+  unitCost: unitCostText(value, qtyBase, decimals),
+  value: amountText(value, decimals),
+  remainingQty: qtyText(remainingQty),
+});
+
+async function pageOfMoves(context, query) {
+  const page = await pageOf(
+    movesWhere(context, query).selectAll('m').select(REMAINING_QTY),
+    NEWEST_FIRST,
+    query,
+  );
+  return { ...page, items: page.items.map((row) => moveOf(row, context.company.currencyDecimals)) };
+}
+
+/** Where a product's history starts from: its stock at the end of `to`, and the last move that this counts. */
+const closingBalance = (context, { productId, warehouseId, to }) =>
+  inSnapshot(context.db, async (db) => {
+    const totals = (table, qty, conditions = []) =>
+      filtered(fromCompany({ ...context, db }, table), [
+        ['productId', '=', productId],
+        ['warehouseId', '=', warehouseId],
+        ...conditions,
+      ])
+        .select([sql`coalesce(sum(${sql.ref(qty)}), 0)`.as('qty'), sql`coalesce(sum(value), 0)`.as('value')])
+        .executeTakeFirst();
+    const held = await totals('stockPools', 'qty');
+    const since = to ? await totals('stockMoves', 'qtyBase', [['date', '>', to]]) : { qty: '0', value: '0' };
+    const company = db.selectFrom('companies').select('lastMoveSeq').where('id', '=', context.company.id);
+    const { lastMoveSeq } = await company.executeTakeFirst();
+    return ['', lastMoveSeq, Decimal(held.qty).minus(since.qty), Decimal(held.value).minus(since.value)];
+  });
+
+/** The cursor carries the running balance, so a deep page costs no more than the first. */
+async function historyOfProduct(context, query) {
+  const [cursor, upToSeq, ...balance] = query.cursor
+    ? readCursor(query.cursor, ['text', 'bigint', 'numeric', 'numeric'])
+    : await closingBalance(context, query);
+  let [qty, value] = balance.map((figure) => Decimal(figure));
+  const page = await pageOfMoves(context, { ...query, cursor, upToSeq });
+  const items = page.items.map((move) => {
+    const after = {
+      balanceQty: qtyText(qty),
+      balanceValue: amountText(value, context.company.currencyDecimals),
+    };
+    [qty, value] = [qty.minus(move.qtyBase), value.minus(move.value)];
+    return { ...move, ...after };
+  });
+  return { items, nextCursor: page.nextCursor && writeCursor([page.nextCursor, upToSeq, qty, value]) };
+}
+
+/** Moves, newest first. Those of one product also carry the balance after each. */
+export const listMoves = (context, query) =>
+  query.productId && !query.shelfId && !query.sourceId
+    ? historyOfProduct(context, query)
+    : pageOfMoves(context, query);
+
+/** The first moves that match, in the order of posting, and how many there are in all. */
+export async function firstMoves(context, filter) {
+  const rows = await movesWhere(context, filter)
+    .selectAll('m')
+    .select([REMAINING_QTY, sql`count(*) over ()`.as('moveCount')])
+    .orderBy('m.seq')
+    .limit(MOVES_SHOWN)
+    .execute();
+  return {
+    moves: rows.map(({ moveCount, ...row }) => moveOf(row, context.company.currencyDecimals)),
+    moveCount: rows[0]?.moveCount ?? 0,
+  };
+}

@@ -1,0 +1,8 @@
+/** Text as it is matched: letter case, stray spaces and the way an accent was typed make no difference. */
+export const folded = (text) => text.normalize('NFC').trim().replace(/\s+/g, ' ').toLowerCase();
+
+/** Text as it is searched: accents make no difference either. */
+export const searchable = (text) =>
+  folded(text)
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '');
