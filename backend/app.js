@@ -35,5 +35,7 @@ export function createApp(runtime) {
     );
   }
 
+  // The app's own addresses all start with /app, clear of the API's.
+  app.get('/app{/*screen}', (_request, response) => response.sendFile('index.html', { root: WEB_BUILD }));
   return app.use(express.static(WEB_BUILD), unknownRoute, sendError);
 }

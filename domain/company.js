@@ -4,8 +4,7 @@ import { isTimeZone } from './dates.js';
 import { choice, date, email, flag, id, optional, text } from './fields.js';
 import { ROLES } from './roles.js';
 
-/** ISO 4217, as `{code, currency, digits}`. */
-export const CURRENCIES = currencies.data;
+export const currencyNameOf = (code) => currencies.code(code)?.currency;
 
 export const currencyDecimalsOf = (code) => currencies.code(code).digits;
 

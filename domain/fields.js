@@ -72,6 +72,9 @@ export const decimal = z
     return z.NEVER;
   });
 
+/** What has been typed so far as a decimal, or null while it is not one. */
+export const typedDecimal = (input) => decimal.safeParse(input).data ?? null;
+
 export const positive = decimal.refine(isPositive, 'Must be more than zero');
 export const notNegative = decimal.refine((value) => !isNegative(value), 'Cannot be negative');
 export const notZero = decimal.refine((value) => !isZero(value), 'Cannot be zero');

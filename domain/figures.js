@@ -2,6 +2,8 @@ const PLAIN = /^(\d*)(?:\.(\d*))?$/;
 // Thousands, or the lakh grouping of India, with one kind of separator throughout.
 const GROUPED = /^([1-9]\d{0,2}([, '])(?:\d{2,3}\2)*\d{3})(?:\.(\d*))?$/;
 
+export const swapMarks = (text) => text.replace(/[.,]/g, (mark) => (mark === '.' ? ',' : '.'));
+
 function readWithPoint(sign, text) {
   const match = /\d/.test(text) && (PLAIN.exec(text) ?? GROUPED.exec(text));
   if (!match) return null;
@@ -17,8 +19,7 @@ export function readingsOf(written) {
   const text = written.trim().replace(/\s/g, ' ').replace(/’/g, "'");
   const sign = /^[-−]/.test(text) ? '-' : '';
   const digits = text.replace(/^[-−+]/, '');
-  const swapped = digits.replace(/[.,]/g, (mark) => (mark === '.' ? ',' : '.'));
-  return { point: readWithPoint(sign, digits), comma: readWithPoint(sign, swapped) };
+  return { point: readWithPoint(sign, digits), comma: readWithPoint(sign, swapMarks(digits)) };
 }
 
 /** Reads a typed figure as `{value}`, or gives `{problem}`. A lone point is always the decimal mark. */

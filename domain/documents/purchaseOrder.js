@@ -4,7 +4,7 @@ import { date, id, lines, notNegative, optional, positive, text } from '../field
 
 export const OPEN_ORDER_STATUSES = ['confirmed', 'partial'];
 
-const taxPct = notNegative.refine((value) => Decimal(value).lte('100'), 'Cannot be more than 100');
+const percentage = notNegative.refine((value) => Decimal(value).lte('100'), 'Cannot be more than 100');
 
 export const purchaseOrder = {
   entity: 'purchase-orders',
@@ -25,7 +25,7 @@ export const purchaseOrder = {
       qty: positive,
       unitId: optional(id),
       price: notNegative,
-      taxPct: optional(taxPct, '0'),
+      taxPct: optional(percentage, '0'),
     }),
   }),
 };

@@ -1,0 +1,30 @@
+import { api } from './client';
+import { refreshReads } from './queries';
+
+async function written(request) {
+  const reply = await request;
+  refreshReads();
+  return reply;
+}
+
+async function create(entity, record) {
+  try {
+    return await api.post(`/${entity}`, record);
+  } catch (error) {
+    // An earlier try arrived after all, and the form has been edited since.
+    if (error.code === 'id_taken') return api.put(`/${entity}/${record.id}`, { ...record, version: 1 });
+    throw error;
+  }
+}
+
+/** A record has its id from the start, and a `version` once the server has it. */
+export const saveRecord = (entity, record) =>
+  written(record.version ? api.put(`/${entity}/${record.id}`, record) : create(entity, record));
+
+export const deleteRecord = (entity, { id }) => written(api.delete(`/${entity}/${id}`));
+
+export const takeAction = (entity, { id, version }, action, input) =>
+  written(api.post(`/${entity}/${id}/${action}`, { ...input, version }));
+
+export const previewAction = (entity, { id, version }, action, input) =>
+  api.post(`/${entity}/${id}/${action}/preview`, { ...input, version });

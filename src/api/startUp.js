@@ -1,0 +1,50 @@
+import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
+import { setOnline, useConnection } from '../stores/connection';
+import { loadOutbox, useOutbox } from '../stores/outbox';
+import { scopeOf, useSession } from '../stores/session';
+import { publicApi } from './http';
+import { queryClient, refreshReads } from './queries';
+import { sendOutbox } from './sync';
+import { renewOnce, storedRefreshToken } from './tokens';
+
+const PROBE_MS = 4000;
+
+// Only our own server matters, so NetInfo need not ask a third party whether the internet is there.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+const isOnline = () => useConnection.getState().online;
+
+/** Any answer marks the app as online again. */
+const probe = () => isOnline() || publicApi.get('/health', { timeout: PROBE_MS }).catch(() => {});
+
+function catchUp() {
+  refreshReads();
+  sendOutbox();
+}
+
+async function restoreSession() {
+  await useSession.persist.rehydrate();
+  if (!useSession.getState().user && (await storedRefreshToken())) await renewOnce().catch(() => {});
+  useSession.setState({ restored: true });
+}
+
+/** Restores the session, then keeps reads and the outbox in step with it and with the connection. Gives a stop. */
+export function startUp() {
+  const timer = setInterval(probe, PROBE_MS);
+  const appState = AppState.addEventListener('change', (state) => state === 'active' && catchUp());
+  const stops = [
+    () => clearInterval(timer),
+    () => appState.remove(),
+    NetInfo.addEventListener(({ isConnected }) => (isConnected === false ? setOnline(false) : probe())),
+    useConnection.subscribe(({ online }) => online && catchUp()),
+    useOutbox.subscribe(() => isOnline() && sendOutbox()),
+    useSession.subscribe((session, before) => {
+      if (scopeOf(session) === scopeOf(before)) return;
+      queryClient.clear();
+      loadOutbox();
+    }),
+  ];
+  restoreSession();
+  return () => stops.forEach((stop) => stop());
+}

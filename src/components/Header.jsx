@@ -1,0 +1,48 @@
+import { DrawerActions, useNavigation } from '@react-navigation/native';
+import { createContext, use } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { SPACE, TARGET, WIDE_SCREEN } from '../theme/tokens';
+import { IconButton } from './Button';
+import { Row, Stack } from './Layout';
+import { Text } from './Text';
+
+/** True inside a screen that the menu opens. */
+export const InMenu = createContext(false);
+
+export const useIsWide = () => useWindowDimensions().width >= WIDE_SCREEN;
+
+function WayOut({ tone }) {
+  const navigation = useNavigation();
+  const isWide = useIsWide();
+  if (!use(InMenu))
+    return <IconButton icon="arrow-left" label="Back" tone={tone} onPress={navigation.goBack} />;
+  if (isWide) return <View style={{ width: SPACE.s }} />;
+  return (
+    <IconButton
+      icon="menu"
+      label="Menu"
+      tone={tone}
+      onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
+    />
+  );
+}
+
+/** `actions` are `{icon, label, onPress}`; false ones are left out. */
+export const Header = ({ title, subtitle, actions = [], tone }) => (
+  <Row gap="xs" style={{ minHeight: TARGET + SPACE.m, paddingHorizontal: SPACE.xs }}>
+    <WayOut tone={tone ?? 'text'} />
+    <Stack grow>
+      <Text size={subtitle ? 18 : 20} bold tone={tone} numberOfLines={1} accessibilityRole="header">
+        {title}
+      </Text>
+      {subtitle ? (
+        <Text size={12} tone={tone ?? 'muted'} numberOfLines={1}>
+          {subtitle}
+        </Text>
+      ) : null}
+    </Stack>
+    {actions.filter(Boolean).map((action) => (
+      <IconButton key={action.label} tone={tone} {...action} />
+    ))}
+  </Row>
+);

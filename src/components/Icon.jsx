@@ -1,0 +1,26 @@
+import { View } from 'react-native';
+import { Icon as PaperIcon } from 'react-native-paper';
+import { useColors } from '../theme/styles';
+import { RADIUS } from '../theme/tokens';
+
+/** A picture beside words, which screen readers pass over. */
+export const Icon = ({ name, size = 20, tone = 'muted' }) => (
+  <View aria-hidden>
+    <PaperIcon source={name} size={size} color={useColors()[tone]} />
+  </View>
+);
+
+/** An icon in a circle of its own tint. */
+export function IconCircle({ name, size = 44, tone = 'action' }) {
+  const circle = {
+    width: size,
+    height: size,
+    borderRadius: RADIUS.round,
+    backgroundColor: useColors()[`${tone}Tint`],
+  };
+  return (
+    <View style={[circle, { alignItems: 'center', justifyContent: 'center' }]}>
+      <Icon name={name} size={Math.round(size * 0.55)} tone={tone === 'action' ? 'accent' : tone} />
+    </View>
+  );
+}

@@ -1,0 +1,28 @@
+import { View } from 'react-native';
+import { capitalized, spelled } from '../../domain/words';
+import { useColors } from '../theme/styles';
+import { RADIUS, SPACE } from '../theme/tokens';
+import { Text } from './Text';
+
+const STATUSES = {
+  success: 'posted received approved completed delivered settled finalized paid available running counted',
+  action: 'confirmed submitted ordered released open planned shipped',
+  warning: 'partial in_progress in_transit loaded on_trip maintenance recount reversal unsent',
+  danger: 'rejected cancelled reversed overdue down conflict refused',
+};
+
+const toneOf = (status) =>
+  Object.keys(STATUSES).find((tone) => STATUSES[tone].split(' ').includes(status)) ?? 'muted';
+
+export const statusLabel = (status) => capitalized(spelled(status));
+
+export function StatusPill({ status, tone = toneOf(status) }) {
+  const pill = { borderRadius: RADIUS.round, paddingHorizontal: SPACE.m, paddingVertical: SPACE.xs };
+  return (
+    <View style={[pill, { backgroundColor: useColors()[`${tone}Tint`] }]}>
+      <Text size={12} bold tone={tone}>
+        {statusLabel(status)}
+      </Text>
+    </View>
+  );
+}

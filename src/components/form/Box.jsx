@@ -1,0 +1,80 @@
+// The one look of every input: a text box, a box that opens a choice, and a date.
+import { TextInput } from 'react-native-paper';
+import { swapMarks } from '../../../domain/figures';
+import { USES_DECIMAL_COMMA } from '../../hooks/useCompany';
+import { DateInput } from '../../platform/DateInput';
+import { REGULAR } from '../../theme/fonts';
+import { themedStyles } from '../../theme/styles';
+import { RADIUS, SPACE, TARGET } from '../../theme/tokens';
+import { Tappable } from '../Card';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+
+const HEIGHT = TARGET + SPACE.xs;
+
+export function Input({ icon, suffix, error, style, ...props }) {
+  const styles = useStyles();
+  return (
+    <TextInput
+      mode="outlined"
+      left={icon && <TextInput.Icon icon={icon} size={20} disabled aria-hidden />}
+      right={suffix ? <TextInput.Affix text={suffix} /> : null}
+      {...props}
+      error={Boolean(error)}
+      style={[styles.input, !props.multiline && { height: HEIGHT }, style]}
+      outlineStyle={styles.outline}
+    />
+  );
+}
+
+// Figures are held with a decimal point, whichever mark this phone shows and types.
+const localMarks = (text) => (USES_DECIMAL_COMMA ? swapMarks(text) : text);
+
+export const NumberInput = ({ value, onChange, whole, ...props }) => (
+  <Input
+    inputMode={whole ? 'numeric' : 'decimal'}
+    selectTextOnFocus
+    {...props}
+    value={localMarks(String(value ?? ''))}
+    onChangeText={(text) => onChange(localMarks(text))}
+  />
+);
+
+export function ChoiceBox({ text, placeholder = 'Choose', icon, error, ...props }) {
+  const styles = useStyles();
+  return (
+    <Tappable
+      {...props}
+      accessibilityValue={{ text }}
+      style={[styles.box, styles.row, error && styles.wrong]}
+    >
+      <Text grow tone={text ? 'text' : 'muted'} numberOfLines={2}>
+        {text || placeholder}
+      </Text>
+      <Icon name={icon} />
+    </Tappable>
+  );
+}
+
+export function DateBox({ error, ...props }) {
+  const styles = useStyles();
+  return <DateInput {...props} style={[styles.box, error && styles.wrong]} textStyle={styles.text} />;
+}
+
+const useStyles = themedStyles((colors) => ({
+  input: { backgroundColor: colors.card, fontSize: 16 },
+  outline: { borderRadius: RADIUS.field },
+  box: {
+    minHeight: HEIGHT,
+    justifyContent: 'center',
+    paddingLeft: SPACE.l,
+    paddingRight: SPACE.m,
+    borderWidth: 1,
+    borderColor: colors.fieldLine,
+    borderRadius: RADIUS.field,
+    backgroundColor: colors.card,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  wrong: { borderColor: colors.danger, borderWidth: 2 },
+  text: { ...REGULAR, fontSize: 16, color: colors.text },
+}));

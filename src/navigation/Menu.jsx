@@ -1,0 +1,70 @@
+import { CommonActions, getFocusedRouteNameFromRoute } from '@react-navigation/native';
+import { LinearGradient } from 'expo-linear-gradient';
+import { useState } from 'react';
+import { ScrollView } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { signOut } from '../api/account';
+import { Stack } from '../components/Layout';
+import { MenuRow } from '../components/MenuRow';
+import { Text } from '../components/Text';
+import { useSession } from '../stores/session';
+import { useColors } from '../theme/styles';
+import { SPACE } from '../theme/tokens';
+import { HOME, menuOf } from './screens';
+
+/** The drawer: Home, then the role's groups, one open at a time. */
+export function Menu({ navigation, state }) {
+  const { company, user, role } = useSession();
+  const groups = menuOf(role);
+  const [openTitle, setOpenTitle] = useState(groups.length > 2 ? null : groups[0].title);
+  const current = getFocusedRouteNameFromRoute(state.routes[0]) ?? HOME.name;
+
+  // Whatever the menu opens lies directly on Home, so Back leads there.
+  function open(name) {
+    const routes = [...new Set([HOME.name, name])].map((screen) => ({ name: screen }));
+    navigation.dispatch(CommonActions.reset({ routes: [{ name: state.routes[0].name, state: { routes } }] }));
+    navigation.closeDrawer();
+  }
+  const rowOf = ({ name, menu }, props) => (
+    <MenuRow key={name} {...menu} {...props} selected={name === current} onPress={() => open(name)} />
+  );
+
+  function groupOf({ title, icon, screens }) {
+    if (screens.length === 1 && screens[0].menu.title === title) return rowOf(screens[0], { bold: true });
+    const isOpen = title === openTitle;
+    return (
+      <Stack key={title}>
+        <MenuRow
+          {...{ title, icon }}
+          bold
+          aria-expanded={isOpen}
+          trailing={isOpen ? 'chevron-up' : 'chevron-down'}
+          onPress={() => setOpenTitle(isOpen ? null : title)}
+        />
+        {isOpen && <Stack style={{ paddingLeft: SPACE.xl }}>{screens.map((screen) => rowOf(screen))}</Stack>}
+      </Stack>
+    );
+  }
+
+  return (
+    <Stack grow role="navigation">
+      <LinearGradient colors={useColors().gradient} start={[0, 0]} end={[1, 1]}>
+        <SafeAreaView edges={['top', 'left']} style={{ padding: SPACE.xl }}>
+          <Text size={18} bold tone="onGradient" numberOfLines={2}>
+            {company.name}
+          </Text>
+          <Text size={14} tone="onGradient" numberOfLines={1}>
+            {user.email}
+          </Text>
+        </SafeAreaView>
+      </LinearGradient>
+      <SafeAreaView edges={['bottom', 'left']} style={{ flex: 1 }}>
+        <ScrollView contentContainerStyle={{ padding: SPACE.m }}>
+          {rowOf(HOME, { bold: true })}
+          {groups.map(groupOf)}
+          <MenuRow title="Sign out" icon="logout" onPress={signOut} />
+        </ScrollView>
+      </SafeAreaView>
+    </Stack>
+  );
+}

@@ -1,0 +1,66 @@
+import { createDrawerNavigator } from '@react-navigation/drawer';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useTheme } from 'react-native-paper';
+import { InMenu, useIsWide } from '../components/Header';
+import { useRole } from '../hooks/useCompany';
+import { CreateCompanyScreen } from '../screens/account/CreateCompanyScreen';
+import { SignInScreen } from '../screens/account/SignInScreen';
+import { scopeOf, useSession } from '../stores/session';
+import { Menu } from './Menu';
+import { allowedTo, HOME, SCREENS } from './screens';
+
+const Drawer = createDrawerNavigator();
+const Stack = createStackNavigator();
+
+const paths = Object.fromEntries(SCREENS.map(({ name }) => [name, name]));
+const LINKING = {
+  prefixes: [],
+  config: { screens: { app: { path: 'app', initialRouteName: HOME.name, screens: paths } } },
+};
+const TAB_TITLE = { enabled: false };
+
+// Without the card style, a list in a stack screen does not scroll on the web.
+const STACK_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+
+/** A menu's screen has the menu button only where it lies directly on Home; opened from elsewhere, it has Back. */
+const isTopLevel = ({ navigation, route }) =>
+  navigation.getState().routes.findIndex(({ key }) => key === route.key) <= 1;
+
+const Screens = () => (
+  <Stack.Navigator screenOptions={STACK_OPTIONS}>
+    {allowedTo(useRole(), SCREENS).map(({ name, component: Component, props, menu }) => (
+      <Stack.Screen key={name} name={name}>
+        {(routeProps) => (
+          <InMenu value={Boolean(menu) && isTopLevel(routeProps)}>
+            <Component {...props} {...routeProps} />
+          </InMenu>
+        )}
+      </Stack.Screen>
+    ))}
+  </Stack.Navigator>
+);
+
+function CompanyNavigator() {
+  const { dark, colors } = useTheme();
+  const theme = { ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, ...colors, border: colors.line } };
+  const options = {
+    headerShown: false,
+    drawerType: useIsWide() ? 'permanent' : 'front',
+    drawerStyle: { width: 290 },
+  };
+  return (
+    <NavigationContainer theme={theme} linking={LINKING} documentTitle={TAB_TITLE}>
+      <Drawer.Navigator screenOptions={options} drawerContent={(props) => <Menu {...props} />}>
+        <Drawer.Screen name="app" component={Screens} />
+      </Drawer.Navigator>
+    </NavigationContainer>
+  );
+}
+
+export function RootNavigator() {
+  const isSignedIn = useSession((session) => Boolean(session.user));
+  const scope = useSession(scopeOf);
+  if (!isSignedIn) return <SignInScreen />;
+  return scope ? <CompanyNavigator key={scope} /> : <CreateCompanyScreen />;
+}

@@ -1,0 +1,3 @@
+import Constants from 'expo-constants';
+
+export const DEFAULT_SERVER = Constants.expoConfig?.extra?.apiUrl ?? '';

@@ -1,0 +1,40 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { StatusBar } from 'expo-status-bar';
+import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { Card } from '../../components/Card';
+import { IconCircle } from '../../components/Icon';
+import { Stack } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { useColors } from '../../theme/styles';
+import { SPACE } from '../../theme/tokens';
+
+/** The frame of the screens that come before Home: a gradient, the mark, a title and one card. */
+export const Welcome = ({ title, text, children }) => (
+  <LinearGradient colors={useColors().gradient} style={styles.fill}>
+    <StatusBar style="light" />
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <SafeAreaView style={styles.fill}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <Stack gap="s" style={styles.head}>
+            <IconCircle name="package-variant-closed" tone="onGradient" size={88} />
+            <Text size={24} bold center tone="onGradient" accessibilityRole="header">
+              {title}
+            </Text>
+            <Text center tone="onGradient">
+              {text}
+            </Text>
+          </Stack>
+          <Card style={styles.card}>{children}</Card>
+        </ScrollView>
+      </SafeAreaView>
+    </KeyboardAvoidingView>
+  </LinearGradient>
+);
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { flexGrow: 1, justifyContent: 'center', alignItems: 'center', padding: SPACE.xl, gap: SPACE.xl },
+  head: { alignItems: 'center', maxWidth: 400 },
+  card: { width: '100%', maxWidth: 400, padding: SPACE.xl },
+});

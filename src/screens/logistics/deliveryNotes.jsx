@@ -1,0 +1,39 @@
+import { deliveryNote } from '../../../domain/documents/deliveryNote';
+import { Card } from '../../components/Card';
+import { DateField, TextField } from '../../components/form/Fields';
+import { LineEditor } from '../../components/form/LineEditor';
+import { ADD_GOODS, productSummary, QuantityField, ShelfField } from '../../components/form/LineFields';
+import { WarehouseField } from '../../components/form/ReferenceField';
+
+export const deliveryNotes = {
+  ...deliveryNote,
+  title: 'Delivery notes',
+  icon: 'package-up',
+  emptyText: 'A delivery note takes goods out of stock for a customer.',
+  subjectOf: (note) => note.customerName,
+  factsOf: (note) => [
+    ['Warehouse', note.warehouseName],
+    ['Destination', note.destination],
+  ],
+  lineSummary: productSummary,
+  actions: {
+    post: {
+      explain: (note) =>
+        `This takes the goods out of ${note.warehouseName} for ${note.customerName}, at average cost.`,
+    },
+  },
+  Fields: () => (
+    <>
+      <Card title="Details">
+        <TextField name="customerName" label="Customer" required autoCapitalize="words" />
+        <TextField name="destination" label="Destination" />
+        <WarehouseField />
+        <DateField name="date" label="Date" required />
+      </Card>
+      <LineEditor add={ADD_GOODS} summaryOf={productSummary}>
+        <QuantityField availableIn="warehouseId" />
+        <ShelfField />
+      </LineEditor>
+    </>
+  ),
+};

@@ -1,0 +1,1 @@
+export const production = { title: 'Production', icon: 'factory', screens: [] };

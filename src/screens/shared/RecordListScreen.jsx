@@ -1,0 +1,63 @@
+import { ENTITIES } from '../../../domain/references';
+import { plural } from '../../../domain/words';
+import { Button } from '../../components/Button';
+import { Chips } from '../../components/Chips';
+import { ListTools, NOTHING_FOUND } from '../../components/list/ListTools';
+import { PagedList } from '../../components/list/PagedList';
+import { RecordCard } from '../../components/list/RecordCard';
+import { SearchBox } from '../../components/list/SearchBox';
+import { Screen } from '../../components/Screen';
+import { useCan, useFormat } from '../../hooks/useCompany';
+import { useOpener } from '../../hooks/useOpener';
+import { usePages } from '../../hooks/useRead';
+import { useSearch } from '../../hooks/useSearch';
+
+/** The list of any entity. The route's params are the API's filters, and `about` says in words what they select. */
+export function RecordListScreen({ description, navigation, route }) {
+  const { entity, title, icon, emptyText, cardOf, chips, listParams, listActions } = description;
+  const { about, ...filters } = route.params ?? {};
+  const { noun } = ENTITIES[entity];
+  const [can, format, opener] = [useCan(), useFormat(), useOpener()];
+  const [q, search] = useSearch();
+  const pages = usePages(`/${entity}`, { ...listParams, ...filters, q });
+
+  const mayAdd = description.Fields && can(`write:${entity}`);
+  const isNarrowed = q || Object.values(filters).some(Boolean);
+  return (
+    <Screen
+      title={title}
+      subtitle={about}
+      actions={listActions?.(navigation, can)}
+      staleSince={pages.staleSince}
+      scroll={false}
+      footer={
+        mayAdd && (
+          <Button
+            kind="main"
+            icon="plus"
+            label={`New ${noun}`}
+            onPress={() => navigation.push(`${entity}/form`)}
+          />
+        )
+      }
+    >
+      <ListTools>
+        <SearchBox {...search} />
+        {chips && (
+          <Chips
+            options={chips.options}
+            value={filters[chips.param]}
+            onChange={(value) => navigation.setParams({ [chips.param]: value })}
+          />
+        )}
+      </ListTools>
+      <PagedList
+        pages={pages}
+        renderItem={(record) => (
+          <RecordCard {...cardOf(record, format)} onPress={opener(entity, record.id)} />
+        )}
+        empty={isNarrowed ? NOTHING_FOUND : { icon, title: `No ${plural(noun)} yet`, text: emptyText }}
+      />
+    </Screen>
+  );
+}

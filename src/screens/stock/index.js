@@ -1,0 +1,21 @@
+import { documentScreens } from '../shared/describe';
+import { adjustments } from './adjustments';
+import { MovementHistoryScreen } from './MovementHistoryScreen';
+import { goodsReceipts } from './receipts';
+import { StockByWarehouseScreen } from './StockByWarehouseScreen';
+
+export const stock = {
+  title: 'Stock',
+  icon: 'warehouse',
+  screens: [
+    {
+      name: 'stock-balances',
+      component: StockByWarehouseScreen,
+      permission: 'read:stock-balances',
+      menu: { title: 'Stock by warehouse', icon: 'package-variant' },
+    },
+    { name: 'stock-moves', component: MovementHistoryScreen, permission: 'read:stock-moves' },
+    ...documentScreens(goodsReceipts),
+    ...documentScreens(adjustments),
+  ],
+};

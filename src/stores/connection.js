@@ -1,0 +1,10 @@
+import { create } from 'zustand';
+
+/** Online means that the server answers, which a phone on Wi-Fi cannot take for granted. */
+export const useConnection = create(() => ({ online: true }));
+
+export function setOnline(online) {
+  if (online !== useConnection.getState().online) useConnection.setState({ online });
+}
+
+export const useOnline = () => useConnection((connection) => connection.online);

@@ -1,0 +1,13 @@
+import { StyleSheet } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { DARK, LIGHT } from './tokens';
+
+export const useColors = () => useTheme().colors;
+
+/** Gives a hook for styles that depend on the colours. Both sheets are made once. */
+export function themedStyles(build) {
+  const [light, dark] = [LIGHT, DARK].map((colors) => StyleSheet.create(build(colors)));
+  return function useStyles() {
+    return useTheme().dark ? dark : light;
+  };
+}
