@@ -1,6 +1,7 @@
 import { accountRoutes } from './accounts.js';
 import { journalRoutes } from './journal.js';
 import { logisticsRoutes } from './logistics.js';
+import { machineRoutes } from './machines.js';
 import { masterListRoutes } from './masters.js';
 import { purchasingRoutes } from './purchasing.js';
 import { reportRoutes } from './reports.js';
@@ -11,6 +12,7 @@ export const routes = [
   ...accountRoutes,
   ...journalRoutes,
   ...logisticsRoutes,
+  ...machineRoutes,
   ...masterListRoutes,
   ...purchasingRoutes,
   ...reportRoutes,

@@ -3,6 +3,7 @@ import { companySchema, currencyDecimalsOf } from '../../../domain/company.js';
 import { conflict } from '../../../domain/refusal.js';
 import { companyContext } from '../context.js';
 import { openAccounts } from '../ledger/accounts.js';
+import { addUsualReasons } from '../machines/masters.js';
 import { warehouses } from '../masters/places.js';
 import { createRecord } from '../masters/records.js';
 import { changesTo } from '../records/changes.js';
@@ -35,6 +36,7 @@ async function insertCompany(db, userId, input) {
   const { user } = await readMe(db, userId);
   await createRecord(context, members, { email: user.email, role: 'owner', active: true });
   await openAccounts(context);
+  await addUsualReasons(context);
   if (defaultWarehouse) await createRecord(context, warehouses, { name: defaultWarehouse });
   return { ...company, role: 'owner' };
 }

@@ -23,7 +23,9 @@ export const runsOn = (context, machineIds) =>
 export async function withStatus(context, machines) {
   const ids = machines.map(({ id }) => id);
   const byMachine = (rows) => groupBy(rows, ({ machineId }) => machineId);
-  const current = withReason(stopsCoveringNow(context)).where(isAnyOf('d.machineId', ids)).orderBy('d.reach', 'desc');
+  const current = withReason(stopsCoveringNow(context))
+    .where(isAnyOf('d.machineId', ids))
+    .orderBy('d.reach', 'desc');
   const stops = byMachine((await current.execute()).map(stopOf));
   const runs = byMachine(await runsOn(context, ids).where('status', '=', 'in_progress').execute());
   return machines.map((machine) => ({
@@ -35,7 +37,9 @@ export async function withStatus(context, machines) {
 }
 
 export async function checkMachineIsUp(context, machineId) {
-  const named = fromCompany(context, 'machines').select(['id', 'name', 'archived']).where('id', '=', machineId);
+  const named = fromCompany(context, 'machines')
+    .select(['id', 'name', 'archived'])
+    .where('id', '=', machineId);
   const [{ name, archived, stops }] = await withStatus(context, await named.execute());
   if (archived) throw conflict('archived', `${name} is archived`);
   if (stops.length) throw conflict('machine_down', `${name} is down (${stops[0].reason})`);

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { amountText } from '../../../domain/decimal.js';
 import { OPEN_ORDER_STATUSES } from '../../../domain/documents/purchaseOrder.js';
 import { HOME_FIGURES } from '../../../domain/roles.js';
+import { countMachinesDown } from '../machines/status.js';
 import { fromCompany } from '../records/tables.js';
 import { lowStockProducts } from './lowStock.js';
 
@@ -26,6 +27,7 @@ const FIGURES = {
   payablesDue,
   productionInProgress: documentsIn('production-orders', ['in_progress']),
   shipmentsInTransit: documentsIn('shipments', ['in_transit']),
+  machinesDown: countMachinesDown,
 };
 
 export async function homeFigures(context) {
