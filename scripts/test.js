@@ -34,6 +34,7 @@ const SUITES = {
   lint: { run: lint },
   domain: { run: () => runTests('domain') },
   server: { run: () => runTests('server') },
+  process: { run: () => runTests('process') },
   postgres: { run: onPostgres, lacks: !findPostgres() && 'PostgreSQL' },
   browser: { run: inBrowser, lacks: !findChromium() && 'Chromium' },
   bundles: {
