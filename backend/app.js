@@ -1,4 +1,3 @@
-import { fileURLToPath } from 'node:url';
 import compression from 'compression';
 import express from 'express';
 import helmet from 'helmet';
@@ -6,10 +5,9 @@ import { LIMITS } from '../domain/limits.js';
 import { respond } from './controllers/respond.js';
 import { authorize } from './middleware/authorize.js';
 import { sendError, unknownRoute } from './middleware/errors.js';
+import { webBuild } from './middleware/webBuild.js';
 import { routes } from './routes/index.js';
 import { describeRoutes } from './routes/shared/openapi.js';
-
-const WEB_BUILD = fileURLToPath(new URL('../dist/web', import.meta.url));
 
 // Whatever the Content-Type says: a body that was quietly ignored would make a PUT change nothing.
 const bodyOptions = { limit: LIMITS.requestBytes, type: () => true };
@@ -34,8 +32,5 @@ export function createApp(runtime) {
       respond(route),
     );
   }
-
-  // The app's own addresses all start with /app, clear of the API's.
-  app.get('/app{/*screen}', (_request, response) => response.sendFile('index.html', { root: WEB_BUILD }));
-  return app.use(express.static(WEB_BUILD), unknownRoute, sendError);
+  return app.use(webBuild, unknownRoute, sendError);
 }

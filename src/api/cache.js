@@ -1,14 +1,52 @@
-// The last reply to each read, kept for when there is no signal.
-import AsyncStorage from '@react-native-async-storage/async-storage';
+// The last reply to each read, kept for when there is no signal. The oldest give way to the newest.
+import { readStored, removeStored, storedKeys, storedSizes, writeStored } from '../stores/storage';
 
 const PREFIX = 'cache/';
 
+// In characters. Rows share AsyncStorage with the outbox, which gets the rest of it.
+const ROOM = { rowLength: 1_000_000, fileLength: 150_000_000 };
+const WRITES_BETWEEN_TRIMS = 20;
+
 /** Gives `{data, savedAt}`, or null. */
-export const readCache = async (key) => JSON.parse(await AsyncStorage.getItem(PREFIX + key));
+export const readCache = (key) =>
+  readStored([PREFIX + key]).then(
+    ([copy]) => copy,
+    () => null,
+  );
 
-export const writeCache = (key, data) =>
-  AsyncStorage.setItem(PREFIX + key, JSON.stringify({ data, savedAt: Date.now() })).catch(clearCache);
+async function trim(share) {
+  const newestFirst = (await storedSizes(PREFIX)).sort((a, b) => b.savedAt - a.savedAt);
+  const surplus = Object.entries(ROOM).flatMap(([length, room]) => {
+    let used = 0;
+    return newestFirst.filter((copy) => copy[length] && (used += copy[length]) > room * share);
+  });
+  await removeStored(surplus.map(({ key }) => key));
+}
 
-export async function clearCache() {
-  await AsyncStorage.multiRemove((await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(PREFIX)));
+let writes = 0;
+
+/** Never fails: a reply that the phone has no room for is simply not kept. */
+export function writeCache(key, data, savedAt = Date.now()) {
+  const write = () => writeStored(PREFIX + key, { data, savedAt });
+  return write()
+    .then(
+      () => writes++ % WRITES_BETWEEN_TRIMS === 0 && trim(1),
+      () => trim(0.25).then(write),
+    )
+    .catch(() => {});
+}
+
+export const dropCache = (key) => removeStored([PREFIX + key]);
+
+export const clearCache = async () => removeStored(await storedKeys(PREFIX));
+
+/** Stores what a person has entered, for which the cache gives up its room. */
+export function storeWork(key, value) {
+  const write = () => writeStored(key, value);
+  return write()
+    .catch(() => trim(0.25).then(write))
+    .catch(() => clearCache().then(write))
+    .catch(() => {
+      throw new Error('This phone has no room for more unsent work. Connect to send it, then try again.');
+    });
 }

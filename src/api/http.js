@@ -2,7 +2,7 @@ import axios from 'axios';
 import { setOnline } from '../stores/connection';
 import { useSession } from '../stores/session';
 
-const TIMEOUT_MS = 20_000;
+export const TIMEOUT_MS = 20_000;
 
 // What a proxy answers when the server behind it does not.
 const GATEWAY_STATUSES = [502, 503, 504];
@@ -43,7 +43,10 @@ export function createHttp() {
   );
   http.interceptors.response.use(
     (response) => {
-      setOnline(true);
+      // A Wi-Fi network's sign-in page answers 200 to anything, which must not pass for a write that arrived.
+      const isOurs = !response.headers['content-type']?.startsWith('text/html');
+      setOnline(isOurs);
+      if (!isOurs) throw explain({});
       return response.data;
     },
     (failure) => {

@@ -1,7 +1,9 @@
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
-import { setOnline, useConnection } from '../stores/connection';
-import { loadOutbox, useOutbox } from '../stores/outbox';
+import { keepAppFiles } from '../platform/appFiles';
+import { onStoredElsewhere } from '../platform/tabs';
+import { isOnline, setOnline, useConnection } from '../stores/connection';
+import { loadOutbox, rereadItems, useOutbox } from '../stores/outbox';
 import { scopeOf, useSession } from '../stores/session';
 import { publicApi } from './http';
 import { queryClient, refreshReads } from './queries';
@@ -12,8 +14,6 @@ const PROBE_MS = 4000;
 
 // Only our own server matters, so NetInfo need not ask a third party whether the internet is there.
 NetInfo.configure({ reachabilityShouldRun: () => false });
-
-const isOnline = () => useConnection.getState().online;
 
 /** Any answer marks the app as online again. */
 const probe = () => isOnline() || publicApi.get('/health', { timeout: PROBE_MS }).catch(() => {});
@@ -31,14 +31,15 @@ async function restoreSession() {
 
 /** Restores the session, then keeps reads and the outbox in step with it and with the connection. Gives a stop. */
 export function startUp() {
-  const timer = setInterval(probe, PROBE_MS);
+  const timer = setInterval(() => (isOnline() ? sendOutbox() : probe()), PROBE_MS);
   const appState = AppState.addEventListener('change', (state) => state === 'active' && catchUp());
   const stops = [
     () => clearInterval(timer),
     () => appState.remove(),
     NetInfo.addEventListener(({ isConnected }) => (isConnected === false ? setOnline(false) : probe())),
     useConnection.subscribe(({ online }) => online && catchUp()),
-    useOutbox.subscribe(() => isOnline() && sendOutbox()),
+    useOutbox.subscribe(sendOutbox),
+    onStoredElsewhere(rereadItems),
     useSession.subscribe((session, before) => {
       if (scopeOf(session) === scopeOf(before)) return;
       queryClient.clear();
@@ -46,5 +47,6 @@ export function startUp() {
     }),
   ];
   restoreSession();
+  keepAppFiles();
   return () => stops.forEach((stop) => stop());
 }

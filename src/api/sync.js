@@ -1,11 +1,14 @@
 // Sends the outbox in order. Every write can be repeated safely, so one whose reply was lost is simply sent again.
-import { amendItems, removeItems, scopeOfItem, useOutbox } from '../stores/outbox';
+import { inOneTab } from '../platform/tabs';
+import { isOnline } from '../stores/connection';
+import { amendItems, keysOf, outboxItems, removeItems, rereadItems, scopeOfItem } from '../stores/outbox';
 import { api } from './client';
 import { refreshReads } from './queries';
 
 const BATCH_SIZE = 500;
-const RETRY_MS = 5000;
+const TRIES_ON_FAILURE = 3;
 const REFUSALS = [400, 403, 404, 409, 413, 422];
+const FAULTS_OF_ONE_ITEM = [413, 422];
 
 const listeners = new Map();
 
@@ -16,7 +19,7 @@ export function onSent(kind, listener) {
 }
 
 function nextBatch() {
-  const waiting = useOutbox.getState().items.filter((item) => !item.refusal);
+  const waiting = outboxItems().filter((item) => !item.refusal);
   const [first] = waiting;
   if (!first?.batchField) return waiting.slice(0, 1);
   const end = waiting.findIndex((item, index) => index === BATCH_SIZE || item.path !== first.path);
@@ -37,34 +40,58 @@ function requestFor(batch) {
   };
 }
 
+let failures = 0;
+
+/** A write that keeps failing on a server that is otherwise well must not hold up the rest for ever. */
+async function isRefusal({ status }) {
+  if (status !== 500) return REFUSALS.includes(status);
+  return ++failures >= TRIES_ON_FAILURE && Boolean(await api.get('/me'));
+}
+
+async function setAside(batch, { status, code, message, fields }) {
+  if (batch.length === 1 || !FAULTS_OF_ONE_ITEM.includes(status))
+    return amendItems(batch, { refusal: { status, code, message, fields } });
+  // One bad item must not take the rest of its batch down with it.
+  const half = Math.ceil(batch.length / 2);
+  await deliver(batch.slice(0, half));
+  await deliver(batch.slice(half));
+}
+
 async function deliver(batch) {
+  let reply;
   try {
-    const reply = await api.request(requestFor(batch));
-    await (listeners.get(batch[0].kind) ?? refreshReads)(reply, batch);
-    await removeItems(batch);
+    reply = await api.request(requestFor(batch));
   } catch (error) {
-    const { status, code, message, fields } = error;
-    if (!REFUSALS.includes(status)) throw error;
-    if (batch.length === 1 || status !== 422)
-      return amendItems(batch, { refusal: { status, code, message, fields } });
-    // One bad item must not take the rest of its batch down with it.
-    const half = Math.ceil(batch.length / 2);
-    await deliver(batch.slice(0, half));
-    await deliver(batch.slice(half));
+    if (await isRefusal(error)) return setAside(batch, error);
+    throw error;
+  }
+  try {
+    await (listeners.get(batch[0].kind) ?? refreshReads)(reply, batch);
+  } finally {
+    await removeItems(batch);
+  }
+}
+
+async function deliverAll() {
+  while (nextBatch().length) {
+    // Another tab may have sent or discarded these since this one last looked.
+    await rereadItems(keysOf(nextBatch()));
+    const batch = nextBatch();
+    if (batch.length) await deliver(batch);
+    failures = 0;
   }
 }
 
 let sending = false;
-let retry;
 
+/** Stops at the first write that gets no answer. Whatever is left goes on the next call. */
 export async function sendOutbox() {
   if (sending) return;
   sending = true;
-  clearTimeout(retry);
   try {
-    for (let batch = nextBatch(); batch.length; batch = nextBatch()) await deliver(batch);
+    while (isOnline() && nextBatch().length) await inOneTab('outbox', deliverAll);
   } catch {
-    retry = setTimeout(sendOutbox, RETRY_MS);
+    // The items are still there.
   } finally {
     sending = false;
   }

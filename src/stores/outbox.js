@@ -1,9 +1,10 @@
 // Writes that wait on the phone until the server has them. Each has a storage key of its own, so storing one takes
-// the same time however many wait. Stored items must open in every later release: add fields, never change one.
-import AsyncStorage from '@react-native-async-storage/async-storage';
+// the same time however many wait. Stored items must open in every later release: see docs/offline.md.
 import { create } from 'zustand';
+import { storeWork } from '../api/cache';
 import { newId } from '../api/ids';
 import { currentScope } from './session';
+import { readStored, removeStored, storedKeys } from './storage';
 
 const FORMAT = 1;
 
@@ -13,58 +14,76 @@ const FORMAT = 1;
  */
 export const useOutbox = create(() => ({ items: [] }));
 
+export const outboxItems = () => useOutbox.getState().items;
+
 const prefixOf = (scope) => `outbox/${scope}/`;
+
+const isOwn = (key) => key.startsWith(prefixOf(currentScope()));
 
 export const scopeOfItem = ({ key }) => key.split('/').slice(1, -1).join('/');
 
-const change = (update) => useOutbox.setState(({ items }) => ({ items: update(items) }));
+export const keysOf = (items) => items.map(({ key }) => key);
 
-const store = (item) => AsyncStorage.setItem(item.key, JSON.stringify(item));
+const store = ({ key, ...item }) => storeWork(key, item);
 
-let loading = Promise.resolve();
-let lastPosition = 0;
+/** Puts `items` in place of whatever had these keys. */
+function show(keys, items) {
+  const replaced = new Set(keys);
+  const others = outboxItems().filter(({ key }) => !replaced.has(key));
+  const own = items.filter(({ key }) => isOwn(key));
+  useOutbox.setState({ items: [...others, ...own].sort((a, b) => a.position - b.position) });
+}
 
-async function readItems(scope) {
-  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefixOf(scope)));
-  const items = (await AsyncStorage.multiGet(keys)).map(([, json]) => JSON.parse(json));
-  if (scope !== currentScope()) return;
-  items.sort((a, b) => a.position - b.position);
-  lastPosition = items[items.length - 1]?.position ?? 0;
-  change(() => items);
+const read = async (keys) =>
+  (await readStored(keys)).flatMap((item, index) => (item ? { ...item, key: keys[index] } : []));
+
+let lastChange = Promise.resolve();
+
+/** One change at a time, so that items keep their order and a removed one is never written back. */
+function inTurn(change) {
+  const result = lastChange.then(change);
+  lastChange = result.catch(() => {});
+  return result;
 }
 
 /** Swaps in the outbox of whoever is now signed in. */
 export function loadOutbox() {
-  change(() => []);
-  loading = readItems(currentScope());
-  return loading;
+  useOutbox.setState({ items: [] });
+  return inTurn(async () => {
+    const keys = await storedKeys(prefixOf(currentScope()));
+    show(keys, await read(keys));
+  });
 }
 
-/** Resolves once the write is safe on the phone. */
-export async function enqueue(write) {
+/** Catches up with what another browser tab has done to these keys. */
+export async function rereadItems(keys) {
+  const own = [...new Set(keys)].filter(isOwn);
+  if (own.length) await inTurn(async () => show(own, await read(own)));
+}
+
+/** Resolves once the write is safe on the phone, and fails with a message if the phone is full. */
+export function enqueue(write) {
   const key = prefixOf(currentScope()) + newId();
-  await loading;
-  const item = {
-    ...write,
-    key,
-    format: FORMAT,
-    position: ++lastPosition,
-    queuedAt: new Date().toISOString(),
-  };
-  await store(item);
-  if (scopeOfItem(item) === currentScope()) change((items) => [...items, item]);
-  return item;
+  return inTurn(async () => {
+    // The clock orders the items of two tabs, but it may be set back.
+    const position = Math.max(Date.now(), (outboxItems().at(-1)?.position ?? 0) + 1);
+    const item = { ...write, key, format: FORMAT, position, queuedAt: new Date().toISOString() };
+    await store(item);
+    show([key], [item]);
+    return item;
+  });
 }
 
-export async function removeItems(removed) {
-  const keys = new Set(removed.map(({ key }) => key));
-  change((items) => items.filter(({ key }) => !keys.has(key)));
-  await AsyncStorage.multiRemove([...keys]);
-}
+export const removeItems = (removed) =>
+  inTurn(async () => {
+    await removeStored(keysOf(removed));
+    show(keysOf(removed), []);
+  });
 
 /** Changes items where they stand in the queue. Clearing `refusal` has them sent again. */
-export async function amendItems(amended, changes) {
-  const byKey = new Map(amended.map((item) => [item.key, { ...item, ...changes }]));
-  await Promise.all([...byKey.values()].map(store));
-  change((items) => items.map((item) => byKey.get(item.key) ?? item));
-}
+export const amendItems = (amended, changes) =>
+  inTurn(async () => {
+    const items = (await read(keysOf(amended))).map((item) => ({ ...item, ...changes }));
+    await Promise.all(items.map(store));
+    show(keysOf(amended), items);
+  });

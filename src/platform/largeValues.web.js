@@ -1,0 +1,1 @@
+export * as largeValues from 'idb-keyval';

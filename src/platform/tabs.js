@@ -1,0 +1,4 @@
+// An installed app runs once, so nothing else uses its storage.
+export const onStoredElsewhere = () => () => {};
+
+export const inOneTab = (_name, task) => task();
