@@ -3,6 +3,7 @@ import { journalRoutes } from './journal.js';
 import { logisticsRoutes } from './logistics.js';
 import { machineRoutes } from './machines.js';
 import { masterListRoutes } from './masters.js';
+import { productionRoutes } from './production.js';
 import { purchasingRoutes } from './purchasing.js';
 import { reportRoutes } from './reports.js';
 import { stockRoutes } from './stock.js';
@@ -14,6 +15,7 @@ export const routes = [
   ...logisticsRoutes,
   ...machineRoutes,
   ...masterListRoutes,
+  ...productionRoutes,
   ...purchasingRoutes,
   ...reportRoutes,
   ...stockRoutes,

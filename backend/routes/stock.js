@@ -2,13 +2,14 @@ import { id } from '../../domain/fields.js';
 import { adjustments } from '../services/stock/adjustments.js';
 import { listBalances } from '../services/stock/balances.js';
 import { listMoves } from '../services/stock/moves.js';
+import { transfers } from '../services/stock/transfers.js';
 import { documentRoutes } from './shared/documentRoutes.js';
 import { DATE_RANGE, listQuery } from './shared/schemas.js';
 
 const PLACE = { productId: id, warehouseId: id, shelfId: id };
 
 export const stockRoutes = [
-  ...documentRoutes(adjustments),
+  ...[adjustments, transfers].flatMap(documentRoutes),
   {
     method: 'get',
     path: '/stock-balances',

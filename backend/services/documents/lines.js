@@ -14,7 +14,7 @@ export const badLine = (index, field, message, list = 'lines') =>
 export function completeLines(
   lines,
   find,
-  { shelves = {}, allowServices = false, list, qtyField = 'qty' } = {},
+  { shelves = {}, allowServices = false, allowZero = false, list, qtyField = 'qty' } = {},
 ) {
   return lines.map((line, index) => {
     const refusal = (field, message) => badLine(index, field, message, list);
@@ -30,7 +30,8 @@ export function completeLines(
     const factor = line.factor ?? factorOf(product, line.unitId);
     if (!factor) throw refusal('unitId', `${product.name} has no unit ${find('units', line.unitId).code}`);
     const qtyBase = toBase(line[qtyField], factor);
-    if (isZero(qtyBase)) throw refusal(qtyField, 'That is too little to count in the base unit');
+    if (isZero(qtyBase) && !(allowZero && isZero(line[qtyField])))
+      throw refusal(qtyField, 'That is too little to count in the base unit');
     if (qtyBase.e >= LIMITS.wholeDigits)
       throw refusal(qtyField, 'That is too much to store in the base unit');
     return { ...line, unitId: line.unitId ?? product.baseUnitId, factor, qtyBase: qtyText(qtyBase) };

@@ -5,7 +5,7 @@ import { REFERENCES } from '../../../domain/references.js';
 import { filtered, pageOf, writeCursor } from '../../db/paging.js';
 import { isAnyOf } from '../../db/sql.js';
 import { matchesWords } from '../masters/rows.js';
-import { fromCompany } from '../records/tables.js';
+import { fromCompany, tableFor } from '../records/tables.js';
 import { documentOf, presentAll } from './rows.js';
 
 const LINES_PER_PAGE = 2 * LIMITS.documentLines;
@@ -20,6 +20,7 @@ export const STANDS = sql`(reversed_by_id is null and reversal_of_id is null)`;
 
 /** A header field must match; where the header has no such field, any line may point to the id. */
 function matchesFilter({ company }, type, field, value) {
+  if (type.conditions?.[field]) return type.conditions[field](value);
   const header = sql`details ->> ${sql.lit(field)}`;
   if (!REFERENCES.has(field)) return sql`${header} = ${value}`;
   return sql`coalesce(${header} = ${value}, true) and id in (
@@ -27,12 +28,21 @@ function matchesFilter({ company }, type, field, value) {
     where company_id = ${company.id} and target_id = ${value} and owner_entity = ${type.entity})`;
 }
 
+/** A reference is searched by the name of the record that it points to. */
 function matchesSearch({ company }, type, q) {
-  const texts = (type.searchedBy ?? []).map((field) => sql`details ->> ${sql.lit(field)}`);
+  const fields = ['supplierId', ...(type.searchedBy ?? [])];
+  const header = (field) => sql`details ->> ${sql.lit(field)}`;
+  const texts = fields.filter((field) => !REFERENCES.has(field)).map(header);
+  const named = fields
+    .filter((field) => REFERENCES.has(field))
+    .map(
+      (field) => sql`${header(field)} in (
+        select id::text from ${sql.table(tableFor(REFERENCES.get(field).entity))}
+        where company_id = ${company.id} and ${matchesWords('searchText', q)})`,
+    );
   return sql`(
     strpos(lower(concat_ws(' ', ${sql.join([sql`number`, ...texts])})), lower(${q})) > 0
-    or details ->> 'supplierId' in (
-      select id::text from suppliers where company_id = ${company.id} and ${matchesWords('searchText', q)}))`;
+    or ${sql.join(named, sql` or `)})`;
 }
 
 function matching(context, type, query) {

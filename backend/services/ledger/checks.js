@@ -53,7 +53,9 @@ export async function checkStock(context, pools, request) {
       (shelfCode ? ` on shelf ${shelfCode}` : ''),
   );
   const fields = shortages.flatMap(({ lines }, index) =>
-    lines.filter(({ path }) => path).map(({ path }) => [`${path}.qty`, messages[index]]),
+    lines
+      .filter(({ path }) => path)
+      .map(({ path, qtyField = 'qty' }) => [`${path}.${qtyField}`, messages[index]]),
   );
   throw conflict('insufficient_stock', messages[0], Object.fromEntries(fields));
 }

@@ -1,8 +1,10 @@
+import { sql } from 'kysely';
 import { deliveryNote } from '../../../domain/documents/deliveryNote.js';
-import { id } from '../../../domain/fields.js';
+import { id, queryFlag } from '../../../domain/fields.js';
 import { against } from '../../../domain/ledger/entry.js';
 import { ledgerLine, prepareStockLines } from '../documents/lines.js';
 import { post } from '../ledger/post.js';
+import { leaveShipment } from './shipments.js';
 
 async function deliver(context, note) {
   await post(context, note, {
@@ -14,8 +16,17 @@ async function deliver(context, note) {
 
 export const deliveryNotes = {
   ...deliveryNote,
-  filters: { warehouseId: id, productId: id },
+  filters: {
+    warehouseId: id,
+    productId: id,
+    shipmentId: id,
+    unplanned: queryFlag.describe('true leaves out notes that are in a shipment'),
+  },
+  conditions: {
+    shipmentId: (shipmentId) => sql`results ->> 'shipmentId' = ${shipmentId}`,
+    unplanned: () => sql`results ->> 'shipmentId' is null`,
+  },
   searchedBy: ['customerName', 'destination'],
   prepare: prepareStockLines,
-  actions: { post: deliver },
+  actions: { post: deliver, reverse: leaveShipment },
 };

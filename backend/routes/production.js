@@ -1,0 +1,20 @@
+import { requireDocument } from '../services/documents/rows.js';
+import { productionOrders } from '../services/production/orders.js';
+import { recipes } from '../services/production/recipes.js';
+import { requirementsOf } from '../services/production/requirements.js';
+import { documentRoutes } from './shared/documentRoutes.js';
+import { masterRoutes } from './shared/masterRoutes.js';
+
+export const productionRoutes = [
+  ...masterRoutes(recipes),
+  ...documentRoutes(productionOrders),
+  {
+    method: 'get',
+    path: '/production-orders/:id/requirements',
+    permission: 'read:production-orders',
+    summary: 'What is needed, available and short of each component, in base units',
+    handle: async (context, { id }) => ({
+      items: await requirementsOf(context, await requireDocument(context, 'production-orders', id)),
+    }),
+  },
+];
