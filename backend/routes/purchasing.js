@@ -1,19 +1,37 @@
-import { id } from '../../domain/fields.js';
+import { choice, id, queryFlag } from '../../domain/fields.js';
+import { INVOICE_STATUSES } from '../../domain/purchasing/invoices.js';
 import { listInvoices } from '../services/purchasing/invoices.js';
 import { purchaseOrders } from '../services/purchasing/orders.js';
+import { supplierPayments } from '../services/purchasing/payments.js';
+import { priceLists } from '../services/purchasing/priceLists.js';
 import { goodsReceipts } from '../services/purchasing/receipts.js';
+import { purchaseRequests } from '../services/purchasing/requests.js';
+import { purchaseReturns, returnableGoods } from '../services/purchasing/returns.js';
 import { suppliers } from '../services/purchasing/suppliers.js';
 import { documentRoutes } from './shared/documentRoutes.js';
 import { masterRoutes } from './shared/masterRoutes.js';
 import { readOnlyRoutes } from './shared/recordRoutes.js';
 import { DATE_RANGE, listQuery } from './shared/schemas.js';
 
+const DOCUMENTS = [purchaseRequests, purchaseOrders, goodsReceipts, purchaseReturns, supplierPayments];
+
+const invoiceQuery = listQuery({
+  ...DATE_RANGE,
+  supplierId: id,
+  receiptId: id,
+  status: choice(INVOICE_STATUSES).describe('open includes the overdue ones'),
+  newestFirst: queryFlag.describe('Otherwise the oldest come first, as they are paid'),
+});
+
 export const purchasingRoutes = [
-  ...masterRoutes(suppliers),
-  ...[purchaseOrders, goodsReceipts].flatMap(documentRoutes),
-  ...readOnlyRoutes(
-    'supplier-invoices',
-    listQuery({ ...DATE_RANGE, supplierId: id, receiptId: id }),
-    listInvoices,
-  ),
+  ...[suppliers, priceLists].flatMap(masterRoutes),
+  ...DOCUMENTS.flatMap(documentRoutes),
+  {
+    method: 'get',
+    path: '/goods-receipts/:id/returnable',
+    permission: 'read:goods-receipts',
+    summary: 'The goods on a receipt that have not been returned',
+    handle: (context, input) => returnableGoods(context, input.id),
+  },
+  ...readOnlyRoutes('supplier-invoices', invoiceQuery, listInvoices),
 ];

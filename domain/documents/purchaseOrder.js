@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { Decimal, sum } from '../decimal.js';
-import { date, id, lines, notNegative, optional, positive, text } from '../fields.js';
+import { date, id, lines, list, notNegative, optional, positive, text } from '../fields.js';
 
 export const OPEN_ORDER_STATUSES = ['confirmed', 'partial'];
 
@@ -20,6 +20,7 @@ export const purchaseOrder = {
     warehouseId: id,
     date: optional(date),
     note: optional(text(500)),
+    requestIds: optional(list(id, { most: 100, noun: 'request' }), []),
     lines: lines({
       productId: id,
       qty: positive,

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { accountName, ACCOUNTS } from '../../../domain/accounts.js';
-import { conflict } from '../../../domain/refusal.js';
+import { conflict, invalidField } from '../../../domain/refusal.js';
 import { fromCompany, onRecord } from '../records/tables.js';
 
 export const openAccounts = ({ db, company }) =>
@@ -23,6 +23,26 @@ export async function listAccounts(context) {
     .execute();
   return accounts.map((account) => ({ ...account, name: accountName(account.key) }));
 }
+
+/** The cash or bank account with this code, or cash for none. A code that is new gives undefined. */
+export async function findPayingAccount(context, code) {
+  const account = (await listAccounts(context)).find((one) =>
+    code ? one.code === code : one.key === 'cash',
+  );
+  if (account?.key && account.key !== 'cash') {
+    throw invalidField('accountCode', `${code} is the code of ${account.name}. Use a cash or bank account.`);
+  }
+  return account;
+}
+
+/** A further cash or bank account comes into being with the first payment posted from it. */
+export const openPayingAccount = async (context, code) =>
+  (await findPayingAccount(context, code)) ??
+  context.db
+    .insertInto('accounts')
+    .values({ companyId: context.company.id, id: randomUUID(), code })
+    .returning('id')
+    .executeTakeFirst();
 
 const mapOf = (accounts) =>
   Object.fromEntries(accounts.filter(({ key }) => key).map(({ key, code }) => [key, code]));

@@ -1,29 +1,72 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { amountsAsText } from '../../../domain/decimal.js';
+import { invoiceStatus } from '../../../domain/purchasing/invoices.js';
 import { filtered, pageOf } from '../../db/paging.js';
 import { rowsOf } from '../../db/sql.js';
-import { fromCompany, onRecord } from '../records/tables.js';
+import { STANDS } from '../documents/list.js';
+import { blockedBy } from '../ledger/reversal.js';
+import { matchesWords } from '../masters/rows.js';
+import { fromCompany } from '../records/tables.js';
+import { changeInvoices, settleCredit } from './credit.js';
 
-/** An invoice takes its receipt's number, and falls due after the supplier's payment terms. */
-export async function raiseInvoice({ db, company }, receipt, amount) {
+/**
+ * An invoice takes its receipt's number, and falls due after the supplier's payment terms. It has a claim on credit
+ * that is spare or, if back-dated, that has gone to a later invoice.
+ */
+export async function raiseInvoice(context, receipt, amount) {
+  const ofSupplier = sql`company_id = ${context.company.id} and supplier_id = ${receipt.supplierId}`;
   const [invoice] = await rowsOf(
-    db,
+    context.db,
     sql`
       insert into supplier_invoices (company_id, supplier_id, id, receipt_id, number, date, due_date, amount)
       select company_id, id, ${randomUUID()}, ${receipt.id}, ${receipt.number}, ${receipt.date},
         ${receipt.date}::date + payment_term_days, ${amount.toString()}
-      from suppliers where company_id = ${company.id} and id = ${receipt.supplierId}
-      returning id, due_date`,
+      from suppliers where company_id = ${context.company.id} and id = ${receipt.supplierId}
+      returning id, due_date, exists (select from supplier_credits where ${ofSupplier} and amount > 0)
+        or ${receipt.date} < (select max(date) from supplier_invoices where ${ofSupplier} and credited > 0)
+        as claims_credit`,
   );
+  if (invoice.claimsCredit) await settleCredit(context, receipt.supplierId, { opened: amount });
   return invoice;
 }
 
-export async function voidInvoice({ db, company }, receipt) {
-  await onRecord(db.updateTable('supplierInvoices'), company, receipt.invoiceId)
-    .set({ void: true })
+/** A query for the returns or payments, or both, that stand on a posted receipt's invoice. */
+export const standingOn = (context, receipt, entities) =>
+  fromCompany(context, 'documents')
+    .where(
+      sql`id = any(array(select owner_id from record_links where company_id = ${context.company.id}
+        and target_id in (${receipt.id}, ${receipt.invoiceId}) and owner_entity = any(${entities})))`,
+    )
+    .where('postedAt', 'is not', null)
+    .where(STANDS);
+
+export async function voidInvoice(context, receipt) {
+  const inTheWay = await standingOn(context, receipt, ['purchase-returns', 'supplier-payments'])
+    .select('number')
+    .orderBy('postedAt', 'desc')
     .execute();
+  const numbers = inTheWay.map(({ number }) => number);
+  if (numbers.length) throw blockedBy(receipt, numbers);
+  await changeInvoices(context, receipt.supplierId, {
+    ids: [receipt.invoiceId],
+    assignment: sql`void = true`,
+  });
 }
+
+// An overdue invoice is an open one too.
+const hasStatus = (status, today) =>
+  ({
+    open: sql`balance > 0`,
+    overdue: sql`balance > 0 and due_date < ${today}`,
+    paid: sql`balance = 0 and not void`,
+    void: sql`void`,
+  })[status];
+
+const matchesSearch = ({ company }, q) => sql`(strpos(lower(number), lower(${q})) > 0 or supplier_id in (
+  select id from suppliers where company_id = ${company.id} and ${matchesWords('searchText', q)}))`;
+
+const AMOUNTS = ['amount', 'paid', 'returned', 'credited', 'balance'];
 
 export async function listInvoices(context, query) {
   const invoices = filtered(fromCompany(context, 'supplierInvoices').selectAll(), [
@@ -32,13 +75,16 @@ export async function listInvoices(context, query) {
     ['receiptId', '=', query.receiptId],
     ['date', '>=', query.from],
     ['date', '<=', query.to],
-  ]);
-  const { items, nextCursor } = await pageOf(invoices, { keys: { date: 'date', seq: 'bigint' } }, query);
-  const amounts = ['amount', 'paid', 'returned', 'credited', 'balance'];
+  ])
+    .$if(Boolean(query.status), (all) => all.where(hasStatus(query.status, context.today)))
+    .$if(Boolean(query.q), (all) => all.where(matchesSearch(context, query.q)));
+  const order = { keys: { date: 'date', seq: 'bigint' }, descending: query.newestFirst };
+  const { items, nextCursor } = await pageOf(invoices, order, query);
   return {
-    items: items.map(({ companyId, seq, ...invoice }) =>
-      amountsAsText(invoice, amounts, context.company.currencyDecimals),
-    ),
+    items: items.map(({ companyId, seq, ...invoice }) => ({
+      ...amountsAsText(invoice, AMOUNTS, context.company.currencyDecimals),
+      status: invoiceStatus(invoice, context.today),
+    })),
     nextCursor,
   };
 }

@@ -1,3 +1,4 @@
+import { unique } from '../../../domain/collections.js';
 import { amountText, qtyText, sum } from '../../../domain/decimal.js';
 import { orderLineAmount, purchaseOrder } from '../../../domain/documents/purchaseOrder.js';
 import { id } from '../../../domain/fields.js';
@@ -5,6 +6,7 @@ import { outstandingBase, statusAt } from '../../../domain/purchasing/receiving.
 import { fromBase } from '../../../domain/units.js';
 import { completeLines } from '../documents/lines.js';
 import { updateDocument } from '../documents/rows.js';
+import { orderRequests, releaseRequests } from './requests.js';
 
 function priceOrder({ company: { currencyDecimals: decimals } }, order, { find }) {
   const lines = completeLines(order.lines, find, { allowServices: true }).map((line) => ({
@@ -13,6 +15,7 @@ function priceOrder({ company: { currencyDecimals: decimals } }, order, { find }
   }));
   return {
     ...order,
+    requestIds: unique(order.requestIds),
     lines,
     total: amountText(
       sum(lines, (line) => line.amount),
@@ -33,6 +36,7 @@ export const purchaseOrders = {
   searchedBy: ['note'],
   prepare: priceOrder,
   present: (_context, orders) => orders.map((order) => ({ ...order, lines: order.lines?.map(withProgress) })),
+  actions: { confirm: orderRequests, cancel: releaseRequests },
 };
 
 export const saveProgress = (context, order, progress) =>
