@@ -31,6 +31,7 @@ export function formatsFor({ currency, currencyDecimals, timeZone }, usesDecimal
     signedMoney: signed(money),
     /** For a column whose heading names the currency. */
     amount: orDash((value) => number(amountText(value, currencyDecimals))),
+    unitCost: orDash((value) => number(priceText(value, currencyDecimals))),
     price: orDash((value) => withUnit(priceText(value, currencyDecimals), currency)),
     date: orDash((day) => format(parseISO(day), 'd MMM yyyy')),
     dateTime: inZone('d MMM yyyy, HH:mm'),

@@ -1,4 +1,7 @@
+import { inventoryValue } from '../../domain/reports/stock.js';
 import { homeFigures } from '../services/reports/home.js';
+import { readInventoryValue } from '../services/reports/inventoryValue.js';
+import { reportRoute } from './shared/reportRoute.js';
 
 export const reportRoutes = [
   {
@@ -8,4 +11,5 @@ export const reportRoutes = [
     summary: 'The figures on Home, less what the role may not see',
     handle: homeFigures,
   },
+  reportRoute(inventoryValue, readInventoryValue),
 ];

@@ -10,7 +10,7 @@ const MARGINS = { top: 34, right: 34, bottom: 34, left: 34 };
 export async function shareCsvBytes(name, bytes) {
   const file = new File(Paths.cache, `${name}.csv`);
   file.create({ overwrite: true });
-  await file.write(bytes);
+  file.write(bytes);
   await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
 }
 

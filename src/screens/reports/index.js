@@ -1,1 +1,16 @@
-export const reports = { title: 'Reports', icon: 'chart-bar', screens: [] };
+import { inventoryValue } from '../../../domain/reports/stock';
+import { ReportScreen } from './ReportScreen';
+
+const REPORTS = [inventoryValue];
+
+export const reports = {
+  title: 'Reports',
+  icon: 'chart-bar',
+  screens: REPORTS.map((report) => ({
+    name: `reports/${report.name}`,
+    component: ReportScreen,
+    permission: `report:${report.name}`,
+    props: { report },
+    menu: { title: report.title, icon: report.icon },
+  })),
+};

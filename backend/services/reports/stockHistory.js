@@ -1,0 +1,48 @@
+// Past stock is worked out backwards from what is held now, since the recent past is what people ask for.
+import { sql } from 'kysely';
+import { shiftDay } from '../../../domain/dates.js';
+import { rowsOf } from '../../db/sql.js';
+import { inWarehouse } from './productPages.js';
+
+/** The value that came in and went out on each day up to `to`. */
+export const valueByDay = ({ db, company }, { upToSeq }, { warehouseId, to = 'infinity' }) =>
+  rowsOf(
+    db,
+    sql`select date, sum(in_value) as in_value, sum(out_value) as out_value, sum(in_value - out_value) as value
+      from (
+        select date, warehouse_id, in_value, out_value from stock_days where company_id = ${company.id}
+        union all
+        select date, warehouse_id, least(-value, 0), least(value, 0) from stock_moves
+        where company_id = ${company.id} and seq > ${upToSeq}) days
+      where date <= ${to}::date and ${inWarehouse(warehouseId)} group by date`,
+  );
+
+/**
+ * SQL for product `p` in each warehouse: the `qty` and `value` held as the day `from` began, and the `in_qty`,
+ * `out_qty`, `in_value` and `out_value` from then to the end of `to`.
+ */
+export function stockOfProduct({ upToSeq }, { warehouseId, from, to }) {
+  const moved = (kind, column) =>
+    sql`coalesce(abs(sum(${sql.ref(column)}) filter (
+      where kind = ${sql.lit(kind)} and seq <= ${upToSeq} and date <= ${to ?? 'infinity'}::date)), 0)`;
+  const ownMoves = sql`from stock_moves where company_id = p.company_id and product_id = p.id`;
+  return sql`
+    select pool.warehouse_id, pool.qty - since.qty as qty, pool.value - since.value as value,
+      in_qty, out_qty, in_value, out_value
+    from stock_pools pool, lateral (
+      select coalesce(sum(qty_base), 0) as qty, coalesce(sum(value), 0) as value,
+        ${moved('in', 'qtyBase')} as in_qty, ${moved('out', 'qtyBase')} as out_qty,
+        ${moved('in', 'value')} as in_value, ${moved('out', 'value')} as out_value
+      ${ownMoves} and warehouse_id = pool.warehouse_id and (p.moved_since or pool.last_date >= ${from}::date)
+        and date >= case when p.moved_since then '-infinity' else ${from}::date end
+        and (date >= ${from}::date or seq > ${upToSeq})) since
+    where pool.company_id = p.company_id and pool.product_id = p.id and ${inWarehouse(warehouseId)}
+      and ${to ? sql`(pool.last_date <= ${to} or (select min(date) ${ownMoves}) <= ${to})` : sql`true`}`;
+}
+
+/** SQL for the warehouses that held product `p` at the end of `day`, or hold it now, in the order of their names. */
+export const holdingsOfProduct = (reading, warehouseId, day) => sql`
+  select w.sort_key as place, w.id as warehouse_id, w.name as warehouse_name, trim_scale(qty) as qty_base, value
+  from (${stockOfProduct(reading, { warehouseId, from: day ? shiftDay(day, 1) : 'infinity', to: day })}) held,
+    lateral (select * from warehouses where company_id = p.company_id and id = held.warehouse_id limit 1) w
+  where qty > 0`;

@@ -1,0 +1,36 @@
+// A column is `{key, label, kind?, unit?}`. Its kind says how it is shown, and `unit` names the field with its unit.
+import { capitalized, spelled } from '../words.js';
+
+const FIGURES = ['count', 'qty', 'money', 'price', 'percent'];
+
+export const isFigure = ({ kind }) => FIGURES.includes(kind);
+
+/** A value as people read it. `format` comes from `formatsFor`. */
+export function valueText(kind, value, format, unit) {
+  if (value == null) return isFigure({ kind }) ? format.qty(value) : '';
+  if (kind === 'status') return capitalized(spelled(value));
+  if (kind === 'percent') return `${format.qty(String(value))}%`;
+  return kind ? format[kind](String(value), unit) : String(value);
+}
+
+/** A table names its currency once, so its cells leave it out. */
+export function cellText({ key, kind, unit }, row, format) {
+  return valueText({ money: 'amount', price: 'unitCost' }[kind] ?? kind, row[key], format, row[unit]);
+}
+
+export const hasMoney = (columns) => columns.some(({ kind }) => kind === 'money' || kind === 'price');
+
+/** `[label, text]` for each column that has a total. */
+export const totalFacts = (columns, totals, format) =>
+  columns
+    .filter(({ key }) => key in totals)
+    .map(({ key, label, kind }) => [label, valueText(kind, totals[key], format)]);
+
+export const PRODUCT_COLUMNS = [
+  { key: 'productName', label: 'Product' },
+  { key: 'productCode', label: 'Code' },
+];
+
+export const WAREHOUSE_COLUMN = { key: 'warehouseName', label: 'Warehouse' };
+
+export const productQty = (key, label) => ({ key, label, kind: 'qty', unit: 'productUnit' });

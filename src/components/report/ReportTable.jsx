@@ -1,0 +1,130 @@
+import { cellText, hasMoney } from '../../../domain/reports/columns';
+import { useCompany, useFormat } from '../../hooks/useCompany';
+import { themedStyles } from '../../theme/styles';
+import { RADIUS, SPACE } from '../../theme/tokens';
+import { Tappable } from '../Card';
+import { Row, Stack } from '../Layout';
+import { dotted } from '../list/RecordCard';
+import { Text } from '../Text';
+
+/** What a row's padding and borders take from the table's width. */
+export const ROW_INSET = 2 * (SPACE.m + 1);
+
+function Line({ layout: { mode, figures }, name, cellOf, style, ...props }) {
+  const styles = useStyles();
+  return (
+    <Tappable {...props} style={[styles.line, mode === 'beside' && styles.beside, style]}>
+      <Stack grow={mode === 'beside'}>{name}</Stack>
+      {cellOf && (
+        <Row wrap={mode === 'grid'} gap={null} align="flex-end" style={{ rowGap: SPACE.xs }}>
+          {figures.map((column) => (
+            <Stack key={column.key} style={{ width: column.width }}>
+              {mode === 'grid' && <Heading figure>{column.label}</Heading>}
+              {cellOf(column)}
+            </Stack>
+          ))}
+        </Row>
+      )}
+    </Tappable>
+  );
+}
+
+const Heading = (props) => <Text size={12} tone="muted" {...props} />;
+
+export function TableHead({ layout }) {
+  const { currency } = useCompany();
+  const { mode, words, figures } = layout;
+  return (
+    <Line
+      layout={layout}
+      style={useStyles().head}
+      name={<Heading bold>{dotted(words[0].label, hasMoney(figures) && `amounts in ${currency}`)}</Heading>}
+      cellOf={
+        mode !== 'grid' &&
+        (({ label }) => (
+          <Heading bold figure>
+            {label}
+          </Heading>
+        ))
+      }
+    />
+  );
+}
+
+/** The first column of words names the row, and the others stand under it. */
+export function TableRow({ layout, row, onPress }) {
+  const format = useFormat();
+  const [first, ...others] = layout.words;
+  const textOf = (column) => cellText(column, row, format);
+  // A name says what it is, but a date does not.
+  const detailOf = (column) =>
+    column.kind?.startsWith('date') ? `${column.label} ${textOf(column)}` : textOf(column);
+  const details = dotted(...others.filter(({ key }) => row[key]).map(detailOf));
+  const name = (
+    <>
+      <Text size={14} bold>
+        {textOf(first)}
+      </Text>
+      {details ? (
+        <Text size={12} tone="muted">
+          {details}
+        </Text>
+      ) : null}
+    </>
+  );
+  return (
+    <Line
+      {...{ layout, name, onPress }}
+      cellOf={(column) => (
+        <Text size={14} figure>
+          {textOf(column)}
+        </Text>
+      )}
+    />
+  );
+}
+
+export function TableTotals({ layout, totals }) {
+  const format = useFormat();
+  const hasTotal = ({ key }) => key in totals;
+  return (
+    <Line
+      layout={layout.mode === 'grid' ? { ...layout, figures: layout.figures.filter(hasTotal) } : layout}
+      style={useStyles().totals}
+      name={
+        <Text size={14} bold>
+          Total
+        </Text>
+      }
+      cellOf={(column) => (
+        <Text size={14} bold figure>
+          {hasTotal(column) ? cellText(column, totals, format) : ''}
+        </Text>
+      )}
+    />
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  line: {
+    backgroundColor: colors.card,
+    borderColor: colors.line,
+    borderWidth: 1,
+    borderTopWidth: 0,
+    paddingHorizontal: SPACE.m,
+    paddingVertical: SPACE.s,
+    gap: SPACE.xs,
+  },
+  beside: { flexDirection: 'row', alignItems: 'center' },
+  head: {
+    backgroundColor: colors.mutedTint,
+    borderTopWidth: 1,
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+  },
+  totals: {
+    backgroundColor: colors.mutedTint,
+    borderBottomLeftRadius: RADIUS.card,
+    borderBottomRightRadius: RADIUS.card,
+  },
+}));

@@ -1,0 +1,89 @@
+import { useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { totalFacts } from '../../../domain/reports/columns';
+import { periodsUpTo } from '../../../domain/reports/periods';
+import { Card } from '../../components/Card';
+import { ChartCard } from '../../components/charts/ChartCard';
+import { CsvButton, PdfButton } from '../../components/export/ShareButtons';
+import { Facts } from '../../components/Facts';
+import { Row, Stack } from '../../components/Layout';
+import { PagedList } from '../../components/list/PagedList';
+import { printedReport } from '../../components/report/printedReport';
+import { ReportFilters } from '../../components/report/ReportFilters';
+import { ROW_INSET, TableHead, TableRow, TableTotals } from '../../components/report/ReportTable';
+import { tableLayout } from '../../components/report/tableLayout';
+import { Screen } from '../../components/Screen';
+import { useCompany, useFormat, useToday } from '../../hooks/useCompany';
+import { usePages } from '../../hooks/useRead';
+import { useWidth } from '../../hooks/useWidth';
+
+const [HEAD, TOTALS] = [{}, {}];
+
+const withoutBlanks = (params = {}) =>
+  Object.fromEntries(Object.entries(params).filter(([, value]) => value != null));
+
+/** Any report. The route's params are its filters. */
+export function ReportScreen({ report, navigation, route }) {
+  const { name, title, icon, emptyText, columns, charts, opens } = report;
+  const [company, format, today] = [useCompany(), useFormat(), useToday()];
+  const [width, onLayout] = useWidth();
+  const { fontScale } = useWindowDimensions();
+  const filters = withoutBlanks({ ...periodsUpTo(today)[report.period], ...route.params });
+  const pages = usePages(`/reports/${name}`, filters);
+  const { data, items: rows, hasMore } = pages;
+  const hasRows = rows?.length > 0;
+  const layout = useMemo(
+    () =>
+      rows && tableLayout(columns, [...rows, data.totals], { format, fontScale, width: width - ROW_INSET }),
+    [columns, rows, data, format, fontScale, width],
+  );
+
+  /** A role has only its own screens, so some rows lead nowhere. */
+  function openerOf(row) {
+    const [screen, params] = opens(row, filters);
+    return navigation.getState().routeNames.includes(screen)
+      ? () => navigation.push(screen, withoutBlanks(params))
+      : undefined;
+  }
+
+  function renderLine(line) {
+    if (line === HEAD) return <TableHead layout={layout} />;
+    if (line === TOTALS) return <TableTotals layout={layout} totals={data.totals} />;
+    return <TableRow layout={layout} row={line} onPress={openerOf(line)} />;
+  }
+
+  const header = (
+    <Stack gap="m" onLayout={onLayout}>
+      <ReportFilters {...{ report, filters }} onChange={navigation.setParams} />
+      {hasRows && (
+        <>
+          <Card title="Totals">
+            <Facts facts={totalFacts(columns, data.totals, format)} size={16} />
+          </Card>
+          {charts.map((chart) => (
+            <ChartCard key={chart.key} chart={chart} plot={data.charts[chart.key]} />
+          ))}
+        </>
+      )}
+    </Stack>
+  );
+  const file = { name: `${name}-${today}`, grow: true };
+  const footer = (
+    <Row wrap>
+      <CsvButton {...file} path={`/reports/${name}`} params={{ ...filters, format: 'csv' }} />
+      <PdfButton {...file} kind="main" page={() => printedReport(report, filters, company, format)} />
+    </Row>
+  );
+  return (
+    <Screen title={title} staleSince={pages.staleSince} scroll={false} footer={hasRows && footer}>
+      <PagedList
+        pages={{ ...pages, items: hasRows ? [HEAD, ...rows, ...(hasMore ? [] : [TOTALS])] : rows }}
+        header={header}
+        gap={null}
+        keyOf={(_line, index) => String(index)}
+        renderItem={renderLine}
+        empty={{ icon, title: 'Nothing to report', text: emptyText }}
+      />
+    </Screen>
+  );
+}
