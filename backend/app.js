@@ -6,6 +6,7 @@ import { respond } from './controllers/respond.js';
 import { authorize } from './middleware/authorize.js';
 import { sendError, unknownRoute } from './middleware/errors.js';
 import { webBuild } from './middleware/webBuild.js';
+import { throttle } from './middleware/throttle.js';
 import { routes } from './routes/index.js';
 import { describeRoutes } from './routes/shared/openapi.js';
 
@@ -18,7 +19,7 @@ const contentSecurityPolicy = { directives: { upgradeInsecureRequests: null } };
 
 /** `runtime` is `{db, signingKey, mailer, settings}`. */
 export function createApp(runtime) {
-  const app = express().disable('etag');
+  const app = express().disable('etag').set('trust proxy', runtime.settings.trustedProxies);
   app.use(helmet({ contentSecurityPolicy }), compression({ level: 1, threshold: '8kb' }));
 
   let description;
@@ -27,6 +28,7 @@ export function createApp(runtime) {
   for (const route of routes) {
     app[route.method](
       route.path,
+      route.throttled ? throttle() : [],
       authorize(runtime, route.permission),
       route.takesFile ? readFile : readJson,
       respond(route),

@@ -12,7 +12,11 @@ const currency = text(3)
   .toUpperCase()
   .refine((code) => currencies.code(code), 'Enter a currency code such as USD');
 
-const timeZone = text(60).refine(isTimeZone, 'Enter a time zone such as Europe/Berlin');
+// Newer engines also take an offset such as +01:00, which older phones cannot read.
+const timeZone = text(60).refine(
+  (name) => /^[a-z]/i.test(name) && isTimeZone(name),
+  'Enter a time zone such as Europe/Berlin',
+);
 
 export const newCompanySchema = z.object({
   id: id.optional(),

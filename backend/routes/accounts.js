@@ -1,29 +1,24 @@
 import { accountMapSchema } from '../../domain/accounts.js';
 import { companySchema, newCompanySchema } from '../../domain/company.js';
-import { codeRequestSchema, codeSchema, refreshSchema, signOutSchema } from '../../domain/signIn.js';
 import { createCompany, updateCompany } from '../services/accounts/companies.js';
-import { sendCode, signInWithCode } from '../services/accounts/emailCodes.js';
+import { inviteMember } from '../services/accounts/invitations.js';
 import { members } from '../services/accounts/members.js';
-import { endSession, refreshSession } from '../services/accounts/sessions.js';
 import { companyOf, readMe } from '../services/accounts/users.js';
 import { readAccountMap, updateAccountMap } from '../services/ledger/accounts.js';
 import { masterRoutes } from './shared/masterRoutes.js';
 import { changeBody } from './shared/schemas.js';
+import { signInRoutes } from './signIn.js';
 
-const open = (path, summary, body, service) => ({
-  method: 'post',
-  path,
-  permission: 'anyone',
-  summary,
-  body,
-  handle: async ({ runtime }, input) => (await service(runtime, input.body)) ?? {},
-});
+// Inviting sends mail, so it takes the company's lock itself and for less time.
+const INVITE = {
+  summary: 'Invite one member',
+  locks: false,
+  throttled: true,
+  handle: (context, { body }) => inviteMember(context, body),
+};
 
 export const accountRoutes = [
-  open('/auth/email/request', 'Send a sign-in code', codeRequestSchema, sendCode),
-  open('/auth/email/verify', 'Sign in with a code', codeSchema, signInWithCode),
-  open('/auth/refresh', 'Get new tokens, for another company if one is named', refreshSchema, refreshSession),
-  open('/auth/sign-out', 'End a session', signOutSchema, endSession),
+  ...signInRoutes,
   {
     method: 'get',
     path: '/me',
@@ -38,6 +33,7 @@ export const accountRoutes = [
     summary: 'Create a company and become its owner',
     body: newCompanySchema,
     status: 201,
+    throttled: true,
     handle: ({ runtime, user }, { body }) => createCompany(runtime, user.id, body),
   },
   {
@@ -70,5 +66,5 @@ export const accountRoutes = [
     body: accountMapSchema,
     handle: (context, { body }) => updateAccountMap(context, body),
   },
-  ...masterRoutes(members),
+  ...masterRoutes(members).map((route) => (route.method === 'post' ? { ...route, ...INVITE } : route)),
 ];

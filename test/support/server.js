@@ -17,15 +17,20 @@ export async function signInAt(url, codeFor, email = newEmail()) {
   return Object.assign(client, { email });
 }
 
-/** The real server on an empty database, until the test file ends. Sign-in codes land in `codes`, by address. */
+/**
+ * The real server on an empty database, until the test file ends. Without `smtpUrl`, sign-in codes land in `codes`,
+ * by address.
+ */
 export async function startServer(settings = {}) {
   const codes = new Map();
   const mailer = { delivery: 'console', sendCode: (email, code) => codes.set(email, code) };
   const { port, runtime, stop } = await serve(
     await emptyDatabase(),
     { port: 0, host: '127.0.0.1', ...settings },
-    mailer,
+    settings.smtpUrl ? undefined : mailer,
   );
+  // Passkeys are tied to the port, which is only known now.
+  runtime.settings.port = port;
   after(stop);
   const url = `http://127.0.0.1:${port}`;
 

@@ -18,6 +18,16 @@ export const up = (db) =>
       tries int not null,
       expires_at timestamptz not null
     );
+    create index on sign_in_codes (expires_at);
+
+    create table mail_counts (
+      email text not null,
+      allowance text not null,
+      sent int not null,
+      expires_at timestamptz not null,
+      primary key (email, allowance)
+    );
+    create index on mail_counts (expires_at);
 
     create table companies (
       id uuid primary key,
@@ -51,5 +61,5 @@ export const up = (db) =>
       expires_at timestamptz not null
     );
     create index on refresh_tokens (session_id);
-    create index on refresh_tokens (user_id);
+    create index on refresh_tokens (expires_at);
   `.execute(db);

@@ -11,7 +11,7 @@ import { checkSameCreate, fingerprintOf } from '../records/retries.js';
 import { fromCompany } from '../records/tables.js';
 import { members } from './members.js';
 import { startSession } from './sessions.js';
-import { companiesOf, companyOf, readMe } from './users.js';
+import { companiesOf, companyOf, readUser } from './users.js';
 
 async function insertCompany(db, userId, input) {
   const { id = randomUUID(), defaultWarehouse, ...fields } = input;
@@ -33,8 +33,8 @@ async function insertCompany(db, userId, input) {
   }
 
   const context = companyContext(db, company, { id: userId, role: 'owner' });
-  const { user } = await readMe(db, userId);
-  await createRecord(context, members, { email: user.email, role: 'owner', active: true });
+  const { email } = await readUser(db, userId);
+  await createRecord(context, members, { email, role: 'owner', active: true });
   await openAccounts(context);
   await addUsualReasons(context);
   if (defaultWarehouse) await createRecord(context, warehouses, { name: defaultWarehouse });

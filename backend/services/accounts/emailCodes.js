@@ -2,16 +2,20 @@ import { createHmac, randomInt } from 'node:crypto';
 import { addMinutes } from 'date-fns/addMinutes';
 import { sql } from 'kysely';
 import { Refusal } from '../../../domain/refusal.js';
+import { CODE_MINUTES } from '../../../domain/signIn.js';
+import { dropExpired } from './expiry.js';
+import { countCode, forgiveCodes } from './mailLimits.js';
 import { startSession } from './sessions.js';
 import { userWithEmail } from './users.js';
 
-const CODE_MINUTES = 10;
 const MOST_TRIES = 5;
 
 const hashOf = (signingKey, email, code) =>
   createHmac('sha256', signingKey).update(`${email} ${code}`).digest('hex');
 
 export async function sendCode({ db, signingKey, mailer }, { email }) {
+  await countCode(db, email);
+  await dropExpired(db, 'signInCodes');
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   const fresh = {
     codeHash: hashOf(signingKey, email, code),
@@ -46,5 +50,6 @@ export async function signInWithCode(runtime, { email, code }) {
     const message = 'That code is wrong or has expired. Check it, or ask for a new one.';
     throw new Refusal(401, 'wrong_code', message, { code: message });
   }
+  await forgiveCodes(db, email);
   return startSession(runtime, (await userWithEmail(db, email)).id);
 }

@@ -21,12 +21,10 @@ export const companiesOf = (db, userId) =>
 
 export const companyOf = ({ fingerprint, lastMoveSeq, lastEntrySeq, ...company }) => company;
 
+export const readUser = (db, userId) =>
+  db.selectFrom('users').select(['id', 'email']).where('id', '=', userId).executeTakeFirst();
+
 export async function readMe(db, userId) {
-  const user = await db
-    .selectFrom('users')
-    .select(['id', 'email'])
-    .where('id', '=', userId)
-    .executeTakeFirst();
   const companies = await companiesOf(db, userId).orderBy('c.name').execute();
-  return { user, companies: companies.map(companyOf) };
+  return { user: await readUser(db, userId), companies: companies.map(companyOf) };
 }
