@@ -15,6 +15,9 @@ export const notFound = (noun) => new Refusal(404, 'not_found', `That ${noun} do
 /** The request is sound, but the state of the books or of the record does not allow it. */
 export const conflict = (code, message, fields) => new Refusal(409, code, message, fields);
 
+/** A conflict with another record, which the reply gives as `details` so that the app can offer a way out. */
+export const conflictWith = (details, code, message) => Object.assign(conflict(code, message), { details });
+
 export const invalid = (message, fields) => new Refusal(422, 'invalid', message, fields);
 
 export const invalidField = (path, message) => invalid(message, { [path]: message });

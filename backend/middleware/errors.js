@@ -25,6 +25,6 @@ export function sendError(error, request, response, _next) {
   }
   // A reply that has begun must break off, so that half a file is never taken for a whole one.
   if (response.headersSent) return response.destroy();
-  const { status, code, message, fields } = refusal;
-  response.status(status).json({ error: { code, message, fields } });
+  const { status, code, message, fields, details } = refusal;
+  response.status(status).json({ error: { code, message, fields, details } });
 }

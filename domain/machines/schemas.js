@@ -2,6 +2,8 @@ import { z } from 'zod';
 import { firstRepeat } from '../collections.js';
 import { choice, date, flag, id, instant, list, optional, text, wholeNumber } from '../fields.js';
 
+export const MACHINE_STATUSES = ['down', 'running', 'idle'];
+
 export const STOP_KINDS = ['unplanned', 'planned'];
 
 const CLOCK_MESSAGE = 'Enter a time as HH:MM';
@@ -40,4 +42,14 @@ export const stopSchema = z.object({
   reason: text(),
   kind: optional(choice(STOP_KINDS)),
   note: optional(text(2000)),
+});
+
+/** `sentAt` marks the times as those of taps, read from a clock that may be wrong. */
+export const sentStopSchema = stopSchema.extend({ sentAt: optional(instant) });
+
+/** `stop` is for one that began with no signal, so that the server can judge it whole. */
+export const endingSchema = z.object({
+  end: optional(instant),
+  sentAt: optional(instant),
+  stop: optional(stopSchema.omit({ end: true })),
 });

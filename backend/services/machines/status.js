@@ -1,10 +1,11 @@
 // A machine's status is worked out from its stops and its production orders, never stored.
 import { sql } from 'kysely';
 import { groupBy } from '../../../domain/collections.js';
+import { statusOf } from '../../../domain/machines/log.js';
 import { conflict } from '../../../domain/refusal.js';
 import { isAnyOf } from '../../db/sql.js';
 import { fromCompany } from '../records/tables.js';
-import { keptStops, stopOf, withReason } from './stopRows.js';
+import { keptStops, REASON_NAME } from './stopRows.js';
 
 const MACHINE_ID = sql`details->>'machineId'`;
 
@@ -23,17 +24,25 @@ export const runsOn = (context, machineIds) =>
 export async function withStatus(context, machines) {
   const ids = machines.map(({ id }) => id);
   const byMachine = (rows) => groupBy(rows, ({ machineId }) => machineId);
-  const current = withReason(stopsCoveringNow(context))
+  const current = stopsCoveringNow(context)
+    .select(['id', 'machineId', 'start', 'end', 'kind', REASON_NAME.as('reason')])
     .where(isAnyOf('d.machineId', ids))
-    .orderBy('d.reach', 'desc');
-  const stops = byMachine((await current.execute()).map(stopOf));
+    .orderBy('d.start');
+  const stops = byMachine(await current.execute());
   const runs = byMachine(await runsOn(context, ids).where('status', '=', 'in_progress').execute());
-  return machines.map((machine) => ({
-    ...machine,
-    status: stops.has(machine.id) ? 'down' : runs.has(machine.id) ? 'running' : 'idle',
-    stops: stops.get(machine.id) ?? [],
-    runs: runs.get(machine.id) ?? [],
-  }));
+  return machines.map((machine) => {
+    const now = { stops: stops.get(machine.id) ?? [], runs: runs.get(machine.id) ?? [] };
+    return { ...machine, ...now, status: statusOf(now) };
+  });
+}
+
+/** The same status in SQL, to filter the list of machines by. */
+export function statusColumn(context) {
+  const busy = fromCompany(context, 'documents')
+    .select(MACHINE_ID)
+    .where(sql`entity = 'production-orders' and status = 'in_progress'`);
+  return sql`case when id in ${stopsCoveringNow(context).select('d.machineId')} then 'down'
+    when id::text in ${busy} then 'running' else 'idle' end`;
 }
 
 export async function checkMachineIsUp(context, machineId) {
@@ -46,6 +55,9 @@ export async function checkMachineIsUp(context, machineId) {
 }
 
 export async function countMachinesDown(context) {
-  const down = stopsCoveringNow(context).select(sql`count(distinct d.machine_id)`.as('count'));
+  const inUse = fromCompany(context, 'machines').select('id').where('archived', '=', false);
+  const down = stopsCoveringNow(context)
+    .where('d.machineId', 'in', inUse)
+    .select(sql`count(distinct d.machine_id)`.as('count'));
   return (await down.executeTakeFirst()).count;
 }

@@ -42,7 +42,8 @@ async function uniqueRow(context, master, record) {
 }
 
 export async function listRecords(context, master, query) {
-  const conditions = Object.keys(master.filters ?? {}).map((field) => [field, '=', query[field]]);
+  const columnOf = (field) => master.derived?.[field]?.(context) ?? field;
+  const conditions = Object.keys(master.filters ?? {}).map((field) => [columnOf(field), '=', query[field]]);
   const rows = filtered(rowsIn(context, master), conditions).$if(Boolean(query.q), (all) =>
     all.where(matchesWords('searchText', query.q)),
   );

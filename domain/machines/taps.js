@@ -1,0 +1,24 @@
+// "Machine stopped" and "Running again" carry the time of the tap by the phone's clock, and that clock's `sentAt`.
+import { isoOf } from './spans.js';
+
+/** How long a request may take to arrive without that being taken for a wrong clock. */
+const TRANSIT = 5000;
+
+/** The time of a tap by the server's clock, which is never after `now`. */
+export function correctedTap(time, sentAt, now) {
+  const gap = now - Date.parse(sentAt);
+  return isoOf(Math.min(Date.parse(time) + (Math.abs(gap) > TRANSIT ? gap : 0), now));
+}
+
+/** A new stop with its taps corrected. An end after `sentAt` cannot have been tapped, so such a stop was typed. */
+export function withCorrectedTaps({ sentAt, ...stop }, now) {
+  if (!sentAt || Date.parse(stop.end) > Date.parse(sentAt)) return stop;
+  const corrected = (time) => time && correctedTap(time, sentAt, now);
+  return { ...stop, start: corrected(stop.start), end: corrected(stop.end) };
+}
+
+/** Two requests never take equally long, which can put a corrected tap just before the one that it followed. */
+export function notJustBefore(time, earliest) {
+  const early = earliest - Date.parse(time);
+  return early > 0 && early <= TRANSIT ? isoOf(earliest) : time;
+}

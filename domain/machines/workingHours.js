@@ -1,0 +1,56 @@
+import { groupBy } from '../collections.js';
+import { wallMidnight } from './period.js';
+import { DAY, HOUR, merged, MINUTE } from './spans.js';
+
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+
+const ROUND_THE_CLOCK = WEEKDAYS.map((day) => ({ day, start: '00:00', end: '00:00' }));
+
+function sinceMidnight(clock) {
+  const [hours, minutes] = clock.split(':').map(Number);
+  return hours * HOUR + minutes * MINUTE;
+}
+
+/** A shift that does not end later in the day ends on the next one. */
+export const endsNextDay = ({ start, end }) => end <= start;
+
+const weekOf = (shifts) =>
+  groupBy(
+    shifts.map((shift) => ({
+      day: shift.day,
+      start: sinceMidnight(shift.start),
+      end: sinceMidnight(shift.end) + (endsNextDay(shift) ? DAY : 0),
+    })),
+    ({ day }) => day,
+  );
+
+export const oldestFirst = (schedules) => [...schedules].sort((a, b) => (a.validFrom < b.validFrom ? -1 : 1));
+
+/** The weekly shifts in force on a day. Until its first schedule, a machine works round the clock. */
+export const shiftsOn = (schedules, day) =>
+  oldestFirst(schedules).findLast(({ validFrom }) => validFrom <= day)?.shifts ?? ROUND_THE_CLOCK;
+
+/** A machine's working time around a period. A night shift follows the hours in force on the day it begins. */
+export function workingTime(schedules, period) {
+  const coming = oldestFirst(schedules).reverse();
+  const shifts = [];
+  let week = weekOf(ROUND_THE_CLOCK);
+  for (let midnight = period.wall.start - DAY; midnight < period.wall.end; midnight += DAY) {
+    while (coming.length && wallMidnight(coming[coming.length - 1].validFrom) <= midnight)
+      week = weekOf(coming.pop().shifts);
+    for (const { start, end } of week.get(new Date(midnight).getUTCDay() || 7) ?? [])
+      shifts.push({ start: midnight + start, end: midnight + end });
+  }
+  return period.whenClockShows(merged(shifts));
+}
+
+/** Shifts as people give them: `{start, end, days}` for each pair of times. */
+export const patternsOf = (shifts) =>
+  [...groupBy(shifts, ({ start, end }) => start + end).values()].map((same) => ({
+    start: same[0].start,
+    end: same[0].end,
+    days: WEEKDAYS.filter((day) => same.some((shift) => shift.day === day)),
+  }));
+
+export const shiftsOf = (patterns) =>
+  patterns.flatMap(({ start, end, days }) => days.map((day) => ({ day, start, end })));
