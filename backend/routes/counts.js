@@ -1,0 +1,86 @@
+import { z } from 'zod';
+import { entriesSchema, resolutionSchema } from '../../domain/counts/stockCount.js';
+import { id, queryFlag, text } from '../../domain/fields.js';
+import { requireCount } from '../services/counts/access.js';
+import { changesTo } from '../services/counts/changes.js';
+import { presentCount, stockCounts } from '../services/counts/counts.js';
+import { recordEntries } from '../services/counts/entries.js';
+import { listEntries } from '../services/counts/history.js';
+import { resolveLine } from '../services/counts/resolve.js';
+import { reviewCount } from '../services/counts/review.js';
+import { act } from '../services/documents/actions.js';
+import { createDraft } from '../services/documents/drafts.js';
+import { listDocuments } from '../services/documents/list.js';
+import { actionRoutes, documentQuery } from './shared/documentRoutes.js';
+import { createBody, listQuery, queryOf } from './shared/schemas.js';
+
+const WITH_LINES = queryOf({ lines: queryFlag.describe('false leaves out the lines') });
+
+const route = (method, path, details) => ({
+  method,
+  path: `/stock-counts${path}`,
+  permission: `${method === 'get' ? 'read' : 'write'}:stock-counts`,
+  ...details,
+});
+
+/** Handlers for a route about one count. A change gives back the count with only the lines that it touched. */
+const reading = (read) => async (context, input) =>
+  read(context, await requireCount(context, input.id), input.query);
+const changing = (change) => async (context, input) =>
+  presentCount(
+    context,
+    await change(context, await requireCount(context, input.id), input.body, input.query),
+  );
+
+function closingRoutes(action) {
+  const [doing, preview] = actionRoutes(stockCounts, action);
+  const handle = async (context, input) =>
+    presentCount(context, await act(context, stockCounts, input.id, action, input.body), input.query);
+  return [{ ...doing, query: WITH_LINES, handle }, preview];
+}
+
+export const countRoutes = [
+  route('get', '', {
+    summary: 'List stock counts, without their lines',
+    query: documentQuery(stockCounts).omit({ lines: true, standing: true }),
+    handle: (context, { query }) => listDocuments(context, stockCounts, { ...query, lines: false }),
+  }),
+  route('post', '', {
+    summary: 'Open a stock count, which freezes the quantities',
+    query: WITH_LINES,
+    body: createBody(stockCounts.schema),
+    status: 201,
+    handle: async (context, { body, query }) =>
+      presentCount(context, await createDraft(context, stockCounts, body), query),
+  }),
+  route('get', '/:id', { summary: 'Read one stock count', query: WITH_LINES, handle: reading(presentCount) }),
+  route('get', '/:id/changes', {
+    summary: 'The lines that changed since an earlier reply, with barcodes and units',
+    query: queryOf({
+      since: z.string().regex(/^\d{1,15}\.\d{1,15}$/, 'Use the “since” of an earlier reply'),
+      cursor: text(),
+    }),
+    handle: reading(changesTo),
+  }),
+  route('post', '/:id/entries', {
+    summary: 'Enter counted quantities',
+    body: entriesSchema,
+    handle: changing(recordEntries),
+  }),
+  route('get', '/:id/entries', {
+    summary: 'Who entered what, and when',
+    query: listQuery({ productId: id, shelfId: id }).omit({ q: true }),
+    handle: reading(listEntries),
+  }),
+  route('post', '/:id/resolve', {
+    summary: 'Settle a line, send it back for a recount, or give it a cost or a note',
+    body: resolutionSchema,
+    handle: changing(resolveLine),
+  }),
+  route('get', '/:id/review', {
+    summary: 'Differences by value with the entry they post; once finalized, the variance report',
+    query: listQuery().omit({ q: true }),
+    handle: reading(reviewCount),
+  }),
+  ...Object.keys(stockCounts.transitions).flatMap(closingRoutes),
+];

@@ -1,0 +1,100 @@
+import { hash } from 'node:crypto';
+import { sql } from 'kysely';
+import { indexBy } from '../../../domain/collections.js';
+import { placeKey } from '../../../domain/counts/stockCount.js';
+import { conflict, invalidField, Refusal } from '../../../domain/refusal.js';
+import { listed } from '../../../domain/words.js';
+import { rowsOf, tableOf } from '../../db/sql.js';
+import { resolveReferences } from '../records/references.js';
+import { fingerprintOf } from '../records/retries.js';
+import { checkOpen } from './access.js';
+import { addFoundLines, checkShelf } from './freeze.js';
+import { revise } from './history.js';
+import { lineName, loadLines } from './lines.js';
+
+const placesOf = (entries) => [...indexBy(entries, placeKey).values()];
+
+/** An entry with a time but no id is known by what it says, so that sending it twice changes nothing either. */
+function identified({ user }, entry, index) {
+  const fingerprint = fingerprintOf(entry);
+  const id = entry.id ?? (entry.countedAt && hash('sha256', user.id + fingerprint).slice(0, 32));
+  return { ...entry, id, fingerprint, index };
+}
+
+async function withoutRepeats({ db, company }, count, entries) {
+  const stored = await rowsOf(
+    db,
+    sql`
+      select sent.id, earlier.fingerprint from ${tableOf('sent', entries, { id: 'text' })}, lateral (
+        select fingerprint from count_entries
+        where (company_id, count_id, id) = (${company.id}, ${count.id}, sent.id::uuid) limit 1) earlier`,
+  );
+  const seen = indexBy(stored);
+  return entries.filter((entry) => {
+    const earlier = entry.id && seen.get(entry.id);
+    if (earlier && earlier.fingerprint !== entry.fingerprint) {
+      const message = 'This id already belongs to an entry with other figures';
+      throw conflict('id_taken', message, { [`entries.${entry.index}.id`]: message });
+    }
+    seen.set(entry.id, entry);
+    return !earlier;
+  });
+}
+
+async function checkFoundGoods(context, count, found) {
+  const entries = Object.fromEntries(found.map((entry) => [entry.index, entry]));
+  const find = await resolveReferences(context, { entries });
+  for (const { productId, shelfId, index } of found) {
+    const { type, name } = find('products', productId);
+    if (type === 'service')
+      throw invalidField(`entries.${index}.productId`, `${name} is a service, so it has no stock`);
+    checkShelf(count, find('shelves', shelfId), `entries.${index}.shelfId`);
+  }
+}
+
+/** The lines that `entries` are for, and how many of them had to be added. */
+async function linesFor(context, count, entries) {
+  const places = placesOf(entries);
+  const listedLines = indexBy(await loadLines(context, count, places), placeKey);
+  const found = places.filter((place) => !listedLines.has(placeKey(place)));
+  if (!found.length) return { lines: [...listedLines.values()] };
+  await checkFoundGoods(context, count, found);
+  await addFoundLines(context, count, found);
+  return {
+    lines: [...listedLines.values(), ...(await loadLines(context, count, found))],
+    added: found.length,
+  };
+}
+
+/** Paper is typed in after the fact, so "now" will do as its time only where nothing has moved. */
+function checkPaperIsTimed(lines, entries) {
+  const untimed = new Set(entries.filter((entry) => entry.fromPaper && !entry.countedAt).map(placeKey));
+  const moved = lines.filter((line) => line.moves.length && untimed.has(placeKey(line)));
+  if (!moved.length) return;
+  const message = `Say when these were counted: ${listed(moved.map(lineName), 3)} moved since the count opened`;
+  throw new Refusal(422, 'counted_at_needed', message, { countedAt: message });
+}
+
+/** By the server's clock, between the freeze and now. */
+function timeOf({ countedAt, fromPaper }, { sentAt, frozenAt, now }) {
+  if (!countedAt) return now;
+  const gap = sentAt && !fromPaper ? now - Date.parse(sentAt) : 0;
+  return new Date(Math.min(Math.max(Date.parse(countedAt) + gap, Date.parse(frozenAt)), now));
+}
+
+/** Gives the count with only the lines that the entries are for. */
+export async function recordEntries(context, count, { sentAt, entries: sent }) {
+  const entries = sent.map((entry, index) => identified(context, entry, index));
+  const fresh = await withoutRepeats(context, count, entries);
+  if (!fresh.length) return { ...count, lines: await loadLines(context, count, placesOf(entries)) };
+  checkOpen(count);
+  const { lines, added } = await linesFor(context, count, entries);
+  checkPaperIsTimed(lines, fresh);
+  const clock = { sentAt, frozenAt: count.frozenAt, now: context.now };
+  const timed = fresh.map((entry) => ({
+    ...entry,
+    kind: entry.fromPaper ? 'paper' : 'count',
+    countedAt: timeOf(entry, clock),
+  }));
+  return revise(context, count, { lines, entries: timed, added });
+}

@@ -1,0 +1,91 @@
+import { sql } from 'kysely';
+import { groupBy } from '../../../domain/collections.js';
+import { assess, bookQty } from '../../../domain/counts/line.js';
+import { placeKey, seesFigures } from '../../../domain/counts/stockCount.js';
+import { amountText, qtyText } from '../../../domain/decimal.js';
+import { isAnyOf, rowsOf, tableOf } from '../../db/sql.js';
+import { happenedAt } from '../ledger/reversal.js';
+
+export const PLACE_COLUMNS = { productId: 'uuid', shelfId: 'uuid' };
+
+/** A count's rows in `table`: all of them, or those of `places`, each found by index. */
+function rowsOfCount(company, count, table, places) {
+  const all = sql`select * from ${sql.table(table)} where company_id = ${company.id} and count_id = ${count.id}`;
+  if (!places) return sql`(${all})`;
+  return sql`(
+    select found.* from ${tableOf('wanted', places, PLACE_COLUMNS)},
+    lateral (${all} and product_id = wanted.product_id and shelf_id = wanted.shelf_id offset 0) found)`;
+}
+
+const linesQuery = (company, count, places) => sql`
+  select l.product_id, l.shelf_id, l.system_qty, l.revision, l.note, l.unit_cost, l.value, l.shelved_qty,
+    p.code as product_code, p.name as product_name, p.base_unit_id, s.code as shelf_code,
+    (select code from units where company_id = p.company_id and id = p.base_unit_id) as product_unit
+  from ${rowsOfCount(company, count, 'count_lines', places)} l,
+    lateral (select * from products where company_id = l.company_id and id = l.product_id limit 1) p,
+    lateral (select * from shelves where company_id = l.company_id and id = l.shelf_id limit 1) s
+  order by s.sort_key, p.sort_key`;
+
+const entriesQuery = (company, count, places) => sql`
+  select id, seq, product_id, shelf_id, kind, qty, counted_by, counted_at, received_at
+  from ${rowsOfCount(company, count, 'count_entries', places)} e order by seq`;
+
+// A closed count keeps to the moves that it saw, so its report never changes.
+const movesQuery = (company, count, places) => sql`
+  select m.product_id, m.shelf_id, m.qty_base, m.posted_at, ${happenedAt(company)} as happened_at,
+    m.source_type = 'adjustments' or (
+      select reversal_of_id is not null from documents where company_id = m.company_id and id = m.source_id
+    ) as is_correction
+  from stock_moves m
+  where m.company_id = ${company.id} and m.warehouse_id = ${count.warehouseId}
+    and m.seq > ${count.frozenSeq} and m.seq <= ${count.closedSeq ?? company.lastMoveSeq}
+    and ${places ? isAnyOf('m.productId', new Set(places.map((place) => place.productId))) : true}`;
+
+/** A count's lines in shelf order, each with its entries, its moves and what they come to. `places` has no repeats. */
+export async function loadLines({ db, company }, count, places) {
+  const read = (query) => rowsOf(db, query(company, count, places));
+  const lines = await read(linesQuery);
+  const entries = groupBy(await read(entriesQuery), placeKey);
+  const moves = groupBy(await read(movesQuery), placeKey);
+  for (const line of lines) {
+    const key = placeKey(line);
+    Object.assign(line, { entries: entries.get(key) ?? [], moves: moves.get(key) ?? [] });
+    Object.assign(line, assess(line));
+  }
+  return lines;
+}
+
+export const lineName = (line) => `${line.productName} (${line.productCode}) on ${line.shelfCode}`;
+
+const figuresOf = (line, decimals) => ({
+  systemQty: qtyText(line.systemQty),
+  bookQty: qtyText(bookQty(line)),
+  expectedQty: line.expectedQty,
+  difference: line.difference,
+  unitCost: line.unitCost && qtyText(line.unitCost),
+  shelvedQty: line.shelvedQty && qtyText(line.shelvedQty),
+  value: line.value && amountText(line.value, decimals),
+});
+
+const withoutFigures = ({ expectedQty, difference, ...rival }) => rival;
+
+/** Lines as the API gives them. Only what is named here goes out, so that a blind count has nothing to leak. */
+export function presentLines({ company, user }, count, lines) {
+  const showsFigures = seesFigures(count, user.role);
+  return lines.map((line) => ({
+    productId: line.productId,
+    productCode: line.productCode,
+    productName: line.productName,
+    productUnit: line.productUnit,
+    shelfId: line.shelfId,
+    shelfCode: line.shelfCode,
+    state: line.state,
+    countedQty: line.countedQty,
+    countedAt: line.countedAt ?? null,
+    countedBy: line.countedBy ?? null,
+    note: line.note,
+    revision: line.revision,
+    rivals: (showsFigures ? line.rivals : line.rivals?.map(withoutFigures)) ?? null,
+    ...(showsFigures && figuresOf(line, company.currencyDecimals)),
+  }));
+}
