@@ -1,15 +1,13 @@
 import { z } from 'zod';
 import { unique } from '../collections.js';
 import { date, id, instant, list, optional, text } from '../fields.js';
-import { LIMITS } from '../limits.js';
 
 export const ARRIVES_TOO_EARLY = 'The arrival cannot be before the departure';
 
 export const timesAreInOrder = ({ departAt, arriveAt }) =>
   !departAt || !arriveAt || new Date(departAt) <= new Date(arriveAt);
 
-// One page of delivery notes always holds a whole shipment.
-const noteIds = list(id, { least: 1, most: LIMITS.pageSize, noun: 'delivery note' }).refine(
+const noteIds = list(id, { least: 1, most: 1000, noun: 'delivery note' }).refine(
   (ids) => unique(ids).length === ids.length,
   'Add each delivery note only once',
 );

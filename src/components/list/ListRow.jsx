@@ -4,12 +4,13 @@ import { Tappable } from '../Card';
 import { Text } from '../Text';
 import { Summary } from './RecordCard';
 
-/** A ruled row inside a card or a sheet, with its `error` under it. */
-export function ListRow({ onPress, accessibilityLabel, error, ...summary }) {
+/** A ruled row inside a card or a sheet, with its `children` and its `error` under it. */
+export function ListRow({ onPress, accessibilityLabel, error, children, ...summary }) {
   const row = { borderTopWidth: 1, borderColor: useColors().line, paddingVertical: SPACE.m, gap: SPACE.xs };
   return (
     <Tappable onPress={onPress} accessibilityLabel={accessibilityLabel} style={row}>
       <Summary {...summary} />
+      {children}
       {error ? (
         <Text size={14} tone="danger">
           {error}

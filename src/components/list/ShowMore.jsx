@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Button } from '../Button';
+import { Stack } from '../Layout';
 
 const STEP = 50;
 
@@ -11,3 +12,14 @@ export function useShownCount(total) {
 
 export const ShowMore = ({ left, onMore }) =>
   left > 0 && <Button kind="plain" label={`Show more (${left} left)`} onPress={onMore} />;
+
+/** The first of `items`, and a button for more. */
+export function ShownRows({ items, renderItem }) {
+  const shown = useShownCount(items.length);
+  return (
+    <Stack>
+      {items.slice(0, shown.count).map(renderItem)}
+      <ShowMore {...shown} />
+    </Stack>
+  );
+}

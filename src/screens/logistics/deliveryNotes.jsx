@@ -11,9 +11,10 @@ export const deliveryNotes = {
   icon: 'package-up',
   emptyText: 'A delivery note takes goods out of stock for a customer.',
   subjectOf: (note) => note.customerName,
-  factsOf: (note) => [
+  factsOf: (note, _format, opener) => [
     ['Warehouse', note.warehouseName],
     ['Destination', note.destination],
+    ['Shipment', note.shipmentId && (note.shipmentNumber ?? 'Planned'), opener('shipments', note.shipmentId)],
   ],
   lineSummary: productSummary,
   actions: {

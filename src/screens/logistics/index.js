@@ -1,8 +1,11 @@
-import { documentScreens } from '../shared/describe';
+import { documentScreens, masterScreens } from '../shared/describe';
+import { canvasLoads } from './canvasLoads';
 import { deliveryNotes } from './deliveryNotes';
+import { shipments } from './shipments';
+import { vehicles } from './vehicles';
 
 export const logistics = {
   title: 'Logistics',
   icon: 'truck-outline',
-  screens: [...documentScreens(deliveryNotes)],
+  screens: [...[deliveryNotes, shipments, canvasLoads].flatMap(documentScreens), ...masterScreens(vehicles)],
 };

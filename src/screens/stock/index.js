@@ -3,6 +3,7 @@ import { adjustments } from './adjustments';
 import { MovementHistoryScreen } from './MovementHistoryScreen';
 import { goodsReceipts } from './receipts';
 import { StockByWarehouseScreen } from './StockByWarehouseScreen';
+import { transfers } from './transfers';
 
 export const stock = {
   title: 'Stock',
@@ -17,5 +18,6 @@ export const stock = {
     { name: 'stock-moves', component: MovementHistoryScreen, permission: 'read:stock-moves' },
     ...documentScreens(goodsReceipts),
     ...documentScreens(adjustments),
+    ...documentScreens(transfers),
   ],
 };
