@@ -1,4 +1,5 @@
 import { accountRoutes } from './accounts.js';
+import { importRoutes } from './imports.js';
 import { journalRoutes } from './journal.js';
 import { logisticsRoutes } from './logistics.js';
 import { machineRoutes } from './machines.js';
@@ -11,6 +12,7 @@ import { stockRoutes } from './stock.js';
 /** Every route, as data: the server mounts this table and /openapi.json describes it. */
 export const routes = [
   ...accountRoutes,
+  ...importRoutes,
   ...journalRoutes,
   ...logisticsRoutes,
   ...machineRoutes,

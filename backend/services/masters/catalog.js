@@ -33,11 +33,17 @@ export const categories = {
 
 const FIXED_ONCE_USED = { baseUnitId: 'base unit', type: 'type' };
 
+export const changedFixedField = (product, existing) =>
+  Object.keys(FIXED_ONCE_USED).find((field) => product[field] !== existing[field]);
+
+export const fixedFieldMessage = (field, uses) =>
+  `${usedInMessage(uses)}, so its ${FIXED_ONCE_USED[field]} cannot change`;
+
 async function checkFixedFields(context, product, existing) {
-  const field = Object.keys(FIXED_ONCE_USED).find((name) => product[name] !== existing[name]);
+  const field = changedFixedField(product, existing);
   const uses = field ? await usesOf(context, existing.id) : [];
   if (!uses.length) return;
-  const message = `${usedInMessage(uses)}, so its ${FIXED_ONCE_USED[field]} cannot change`;
+  const message = fixedFieldMessage(field, uses);
   throw conflict('in_use', message, { [field]: message });
 }
 

@@ -1,0 +1,24 @@
+import { queryFlag, wholeNumber } from '../../domain/fields.js';
+import { importPermission } from '../../domain/imports/kinds.js';
+import { LIMITS } from '../../domain/limits.js';
+import { importFile } from '../services/imports/importFile.js';
+import { openingStockImports } from '../services/imports/openingStock.js';
+import { productImports } from '../services/imports/products.js';
+import { queryOf } from './shared/schemas.js';
+
+const titlesOf = ({ columns }) =>
+  Object.values(columns).map(({ title, required }) => (required ? title : `${title} (optional)`));
+
+const importRoute = (kind) => ({
+  method: 'post',
+  path: `/imports/${kind.name}`,
+  permission: importPermission(kind),
+  summary: `Import a CSV or XLSX file with the columns ${titlesOf(kind).join(', ')}`,
+  // A bare `?dryRun` is refused, where taking it as missing would write.
+  query: queryOf({ previewRows: wholeNumber(0, LIMITS.importRows) }).extend({ dryRun: queryFlag.optional() }),
+  takesFile: true,
+  locks: false,
+  handle: (context, { query, body }) => importFile(context, kind, body, query),
+});
+
+export const importRoutes = [productImports, openingStockImports].map(importRoute);

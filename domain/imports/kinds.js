@@ -1,0 +1,7 @@
+import { openingStockImport } from './openingStock.js';
+import { productsImport } from './products.js';
+
+/** What the Import screen offers. docs/importing.md describes a kind. */
+export const IMPORT_KINDS = [productsImport, openingStockImport];
+
+export const importPermission = ({ entity }) => `write:${entity}`;
