@@ -15,21 +15,33 @@ import { PagedList } from './PagedList';
 import { dotted } from './RecordCard';
 import { SearchBox } from './SearchBox';
 
-function summaryOf(entity, record, format) {
+function usualSummary(record, format, entity) {
   const { labels, isDocument } = ENTITIES[entity];
   const [title, code] = labels.map((label) => record[label]);
   if (!isDocument)
     return { title, subtitle: code ?? record.warehouseName ?? (record.name === title ? null : record.name) };
-  const party = record.supplierName ?? record.customerName;
+  const party = record.supplierName ?? record.customerName ?? record.requestedByEmail;
   return { title, subtitle: dotted(party, format.date(record.date)), status: record.status };
 }
 
-/** Chooses one record by search. With `canAdd`, one that is missing is made from the words typed and the `filter`. */
-export function RecordPicker({ entity, title, filter, canAdd, onPick, onClose }) {
+/**
+ * Chooses one record by search, from the entity's list or another `path`. With `canAdd`, one that is missing is made
+ * from the words typed and the `filter`.
+ */
+export function RecordPicker({
+  entity,
+  path = `/${entity}`,
+  summaryOf = usualSummary,
+  title,
+  filter,
+  canAdd,
+  onPick,
+  onClose,
+}) {
   const { noun, labels, isDocument } = ENTITIES[entity];
   const format = useFormat();
   const [q, search] = useSearch();
-  const pages = usePages(`/${entity}`, { ...filter, ...(isDocument && { lines: false, standing: true }), q });
+  const pages = usePages(path, { ...filter, ...(isDocument && { lines: false, standing: true }), q });
 
   function pick(record) {
     onClose();
@@ -64,7 +76,7 @@ export function RecordPicker({ entity, title, filter, canAdd, onPick, onClose })
         pages={pages}
         gap={null}
         renderItem={(record) => (
-          <ListRow {...summaryOf(entity, record, format)} onPress={() => pick(record)} />
+          <ListRow {...summaryOf(record, format, entity)} onPress={() => pick(record)} />
         )}
         empty={q ? NOTHING_FOUND : { ...none, text: mayAdd ? 'Type a name above to add the first.' : null }}
       />

@@ -1,9 +1,10 @@
 import { masterScreens } from '../shared/describe';
+import { priceLists } from './priceLists';
 import { products } from './products';
 import { categories, shelves, units, warehouses } from './simpleLists';
 
 export const master = {
   title: 'Master',
   icon: 'database-outline',
-  screens: [products, units, categories, warehouses, shelves].flatMap(masterScreens),
+  screens: [products, units, categories, priceLists, warehouses, shelves].flatMap(masterScreens),
 };
