@@ -2,19 +2,37 @@ import { sql } from 'kysely';
 
 const snakeCase = (name) => name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 
-const encode = (value, type) =>
-  value == null ? null : type.startsWith('json') ? JSON.stringify(value) : (value.toJSON?.() ?? value);
+// Values of these types need no quoting, which is most of the cost of sending a long array.
+const BARE_TYPES = ['uuid', 'numeric', 'bigint', 'int', 'date'];
+
+function arrayOf(values, type) {
+  if (BARE_TYPES.includes(type)) return `{${values.map((value) => value?.toString() ?? 'null')}}`;
+  const encode = type.startsWith('json') ? JSON.stringify : (value) => value.toJSON?.() ?? value;
+  return values.map((value) => (value == null ? null : encode(value)));
+}
 
 /**
  * Any number of records as a table in one statement, for after `from` or `join`:
  * `tableOf('line', lines, {productId: 'uuid', qty: 'numeric'})` has the columns `line.product_id` and `line.qty`.
  */
-export function tableOf(alias, records, types) {
-  const columns = Object.entries(types).map(
-    ([name, type]) => sql`${records.map((record) => encode(record[name], type))}::${sql.raw(type)}[]`,
+export function tableOf(alias, records, types, wrap = (array) => array) {
+  const columns = Object.entries(types).map(([name, type]) =>
+    wrap(
+      sql`${arrayOf(
+        records.map((record) => record[name]),
+        type,
+      )}::${sql.raw(type)}[]`,
+    ),
   );
   return sql`unnest(${sql.join(columns)}) as ${sql.raw(`${alias}(${Object.keys(types).map(snakeCase)})`)}`;
 }
+
+/** The same with its length hidden from the planner, so that a prepared statement keeps to one plan. */
+export const unsizedTableOf = (alias, records, types) =>
+  tableOf(alias, records, types, (array) => sql`(select ${array})`);
+
+/** A company's id, hidden from the planner, which takes one it has no statistics on for empty and picks any index. */
+export const companyKey = (company) => sql`(select ${company.id}::uuid)`;
 
 /** One parameter however many ids, where `in` would take one each. */
 export const isAnyOf = (column, ids) => sql`${sql.ref(column)} = any(${[...ids]}::uuid[])`;

@@ -1,6 +1,7 @@
 import { forbidden } from '../../domain/refusal.js';
 import { can, roleMessage } from '../../domain/roles.js';
 import { MEMBERSHIP_HEADER, membershipStamp } from '../../domain/signIn.js';
+import { runPrepared } from '../db/prepared.js';
 import { noLongerMember, readAccessToken, requireSession } from '../services/accounts/sessions.js';
 import { companiesOf } from '../services/accounts/users.js';
 import { companyContext } from '../services/context.js';
@@ -14,10 +15,11 @@ async function userContext(runtime, { userId, sessionId }) {
 /** The token names the company, but membership and role are read afresh. */
 async function memberContext(runtime, { userId, companyId }) {
   if (!companyId) throw forbidden('Create a company or join one first');
-  const membership = await companiesOf(runtime.db, userId).where('c.id', '=', companyId).executeTakeFirst();
+  const { db } = runtime;
+  const [membership] = await runPrepared(db, companiesOf(db, userId).where('c.id', '=', companyId));
   if (!membership) throw noLongerMember();
   const { role, ...company } = membership;
-  return { ...companyContext(runtime.db, company, { id: userId, role }), runtime };
+  return { ...companyContext(db, company, { id: userId, role }), runtime };
 }
 
 function contextFor(runtime, permission, authorization = '') {

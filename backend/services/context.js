@@ -1,6 +1,7 @@
 // A context is what every service takes first: the database, the company, the person acting and the time.
 import { dayOf } from '../../domain/dates.js';
 import { can } from '../../domain/roles.js';
+import { runPrepared } from '../db/prepared.js';
 
 export function companyContext(db, company, user) {
   const now = new Date();
@@ -23,5 +24,6 @@ export const withCompanyLock = ({ db, company, user }, write) =>
       .selectAll()
       .where('id', '=', company.id)
       .forNoKeyUpdate();
-    return write(companyContext(transaction, await locked.executeTakeFirst(), user));
+    const [current] = await runPrepared(transaction, locked);
+    return write(companyContext(transaction, current, user));
   });

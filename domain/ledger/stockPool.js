@@ -31,7 +31,7 @@ function add(holdings, key, identity, qty) {
 export class StockPool {
   #pickingOrder;
 
-  constructor({ qty, value, shelves, layers, ...facts }) {
+  constructor(facts, { qty, value, shelves, layers }) {
     Object.assign(this, facts);
     this.qty = Decimal(qty);
     this.value = Decimal(value);
@@ -84,9 +84,9 @@ export class StockPool {
 
   #inPickingOrder() {
     const isHome = (shelf) => Number(shelf.shelfId === this.homeShelfId);
-    this.#pickingOrder ??= [...this.shelves.values()].sort(
-      (a, b) => isHome(b) - isHome(a) || compareCodes(a.code, b.code),
-    );
+    this.#pickingOrder ??= [...this.shelves.values()]
+      .filter((shelf) => isPositive(shelf.qty))
+      .sort((a, b) => isHome(b) - isHome(a) || compareCodes(a.code, b.code));
     return this.#pickingOrder;
   }
 }

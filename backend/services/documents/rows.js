@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { ENTITIES } from '../../../domain/references.js';
 import { notFound } from '../../../domain/refusal.js';
+import { runPrepared } from '../../db/prepared.js';
 import { fromCompany, onRecord } from '../records/tables.js';
 
 const withResults = (lines, lineResults) =>
@@ -26,8 +27,8 @@ const contentColumns = ({ date, lines, ...details }) => ({
 /** Decimals and dates as a later read of the row would give them. */
 const asStored = (json) => json && JSON.parse(json);
 
-export const findDocumentRow = (context, id) =>
-  fromCompany(context, 'documents').selectAll().where('id', '=', id).executeTakeFirst();
+export const findDocumentRow = async (context, id) =>
+  (await runPrepared(context.db, fromCompany(context, 'documents').selectAll().where('id', '=', id)))[0];
 
 export async function requireDocument(context, entity, id) {
   const row = await findDocumentRow(context, id);
@@ -69,15 +70,14 @@ export async function updateDocument(
     JSON.stringify(part),
   );
   const version = document.version + 1;
-  await onRecord(db.updateTable('documents'), company, document.id)
-    .set({
-      ...columns,
-      version,
-      history: historyJson,
-      lineResults: linesJson,
-      results: resultsJson && sql`results || ${resultsJson}::jsonb`,
-    })
-    .execute();
+  const update = onRecord(db.updateTable('documents'), company, document.id).set({
+    ...columns,
+    version,
+    history: historyJson,
+    lineResults: linesJson,
+    results: resultsJson && sql`results || ${resultsJson}::jsonb`,
+  });
+  await runPrepared(db, update);
   return {
     ...document,
     ...columns,

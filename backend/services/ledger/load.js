@@ -1,8 +1,9 @@
 import { sql } from 'kysely';
-import { groupBy } from '../../../domain/collections.js';
+import { groupBy, indexBy } from '../../../domain/collections.js';
 import { sum } from '../../../domain/decimal.js';
 import { poolKey, StockPool } from '../../../domain/ledger/stockPool.js';
-import { rowsOf, tableOf } from '../../db/sql.js';
+import { runPrepared } from '../../db/prepared.js';
+import { companyKey, rowsOf, tableOf, unsizedTableOf } from '../../db/sql.js';
 
 export const POOL_COLUMNS = { productId: 'uuid', warehouseId: 'uuid' };
 
@@ -11,19 +12,16 @@ const inPool = (alias, companyId) =>
     = (${companyId}, wanted.product_id, wanted.warehouse_id)`;
 
 // Subqueries and laterals, not joins, so that each is an index lookup whatever the planner believes of the tables.
+// Shelf codes and age layers are read only as far as goods that are leaving can reach.
 const poolsQuery = (companyId, wanted) => sql`
-  select wanted.product_id, wanted.warehouse_id, coalesce(pool.qty, 0) as qty, coalesce(pool.value, 0) as value,
-    pool.last_date, pool.count_id, pool.counted_on,
-    coalesce(
-      (select (select s.id from shelves s where s.company_id = p.company_id and s.id = p.default_shelf_id
-          and s.warehouse_id is not distinct from wanted.warehouse_id)
-        from products p where p.company_id = ${companyId} and p.id = wanted.product_id),
-      (select general_shelf_id from warehouses where company_id = ${companyId} and id = wanted.warehouse_id)
-    ) as home_shelf_id,
-    (select coalesce(json_agg(json_build_object('shelfId', b.shelf_id, 'qty', b.qty::text, 'code',
-        (select code from shelves where company_id = b.company_id and id = b.shelf_id))), '[]')
-      from stock_balances b where ${inPool('b', companyId)}) as shelves,
-    case when wanted.qty_out > 0 then (
+  select json_agg(array[
+      coalesce(pool.qty, 0)::text, coalesce(pool.value, 0)::text,
+      pool.last_date::text, pool.count_id::text, pool.counted_on::text, home.id::text]) as pools,
+    json_agg(array(
+      select array[b.shelf_id::text, b.qty::text, case when wanted.qty_out > 0 and b.qty > 0 and b.qty < pool.qty
+        then (select code from shelves where company_id = b.company_id and id = b.shelf_id) end]
+      from stock_balances b where ${inPool('b', companyId)})) as shelves,
+    json_agg(case when wanted.qty_out = 0 then '{}' else array(
       with recursive oldest(date, move_seq, qty, still_needed) as (
         select '-infinity'::date, 0::bigint, 0::numeric, wanted.qty_out
         union all
@@ -33,10 +31,14 @@ const poolsQuery = (companyId, wanted) => sql`
           order by l.date, l.move_seq limit 1) next
         where oldest.still_needed > 0
       )
-      select json_agg(json_build_object('date', date, 'moveSeq', move_seq, 'qty', qty::text)) from oldest where qty > 0
-    ) end as layers
-  from ${tableOf('wanted', wanted, { ...POOL_COLUMNS, qtyOut: 'numeric' })}
-  left join lateral (select * from stock_pools p where ${inPool('p', companyId)} limit 1) pool on true`;
+      select array[date::text, move_seq::text, qty::text] from oldest where qty > 0) end) as layers,
+    (select json_object_agg(id, general_shelf_id) from warehouses where company_id = ${companyId}) as general_shelves
+  from ${unsizedTableOf('wanted', wanted, { ...POOL_COLUMNS, qtyOut: 'numeric' })}
+  left join lateral (select * from stock_pools p where ${inPool('p', companyId)} limit 1) pool on true
+  left join lateral (
+    select id, warehouse_id from shelves where company_id = ${companyId}
+      and id = (select default_shelf_id from products where company_id = ${companyId} and id = wanted.product_id)
+    limit 1) home on home.warehouse_id = wanted.warehouse_id`;
 
 /** The layers that a reversal names, which need not be among the oldest. */
 async function namedLayers({ db, company }, lines) {
@@ -58,18 +60,28 @@ async function namedLayers({ db, company }, lines) {
 export async function loadPools(context, { outgoing, offShelves, ontoShelves, incoming }) {
   const lines = [...outgoing, ...offShelves, ...ontoShelves, ...incoming];
   if (!lines.length) return new Map();
-  const leaving = groupBy(outgoing, poolKey);
-  const wanted = [...groupBy(lines, poolKey)].map(([key, [{ productId, warehouseId }]]) => ({
+  const leaving = groupBy([...outgoing, ...offShelves], poolKey);
+  const wanted = [...indexBy(lines, poolKey)].map(([key, { productId, warehouseId }]) => ({
+    key,
     productId,
     warehouseId,
     qtyOut: sum(leaving.get(key) ?? [], (line) => line.qty),
   }));
-  const rows = await rowsOf(context.db, poolsQuery(context.company.id, wanted));
+  const [found] = await runPrepared(context.db, poolsQuery(companyKey(context.company), wanted));
   const named = await namedLayers(context, lines);
-  return new Map(
-    rows.map((row) => {
-      const key = poolKey(row);
-      return [key, new StockPool({ ...row, layers: [...(row.layers ?? []), ...(named.get(key) ?? [])] })];
-    }),
-  );
+
+  function poolOf({ key, productId, warehouseId }, index) {
+    const [qty, value, lastDate, countId, countedOn, defaultShelfId] = found.pools[index];
+    const homeShelfId = defaultShelfId ?? found.generalShelves[warehouseId];
+    const shelves = found.shelves[index].map(([shelfId, held, code]) => ({ shelfId, qty: held, code }));
+    const oldest = found.layers[index].map(([date, seq, left]) => ({
+      date,
+      moveSeq: Number(seq),
+      qty: left,
+    }));
+    const layers = oldest.concat(named.get(key) ?? []);
+    const facts = { productId, warehouseId, homeShelfId, lastDate, countId, countedOn };
+    return [key, new StockPool(facts, { qty, value, shelves, layers })];
+  }
+  return new Map(wanted.map(poolOf));
 }

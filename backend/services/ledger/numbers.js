@@ -1,12 +1,12 @@
 import { sql } from 'kysely';
 import { yearOf } from '../../../domain/dates.js';
 import { documentNumber } from '../../../domain/documents/lifecycle.js';
-import { rowsOf } from '../../db/sql.js';
+import { runPrepared } from '../../db/prepared.js';
 
 /** Taken inside the caller's transaction, so that a refusal gives the number back. */
 export async function takeNumber({ db, company }, type, date) {
   const year = yearOf(date);
-  const [{ serial }] = await rowsOf(
+  const [{ serial }] = await runPrepared(
     db,
     sql`
       insert into counters (company_id, doc_type, year, next) values (${company.id}, ${type.entity}, ${year}, 2)

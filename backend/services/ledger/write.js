@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { isZero } from '../../../domain/decimal.js';
-import { tableOf } from '../../db/sql.js';
+import { runPrepared } from '../../db/prepared.js';
+import { unsizedTableOf } from '../../db/sql.js';
 import { POOL_COLUMNS } from './load.js';
 
 const LAYER_COLUMNS = { ...POOL_COLUMNS, date: 'date', moveSeq: 'bigint' };
@@ -32,29 +33,29 @@ function stockWrites({ company, now }, { source, date, pools, moves }) {
       insert into stock_moves (company_id, source_type, source_id, date, posted_at,
         product_id, warehouse_id, shelf_id, seq, kind, qty_base, value, layers)
       select ${company.id}, ${source.entity}, ${source.id}, ${date}, ${now}, move.*
-      from ${tableOf('move', moves, MOVE_COLUMNS)})`,
+      from ${unsizedTableOf('move', moves, MOVE_COLUMNS)})`,
     sql`pools as (
       insert into stock_pools as p (company_id, last_date, product_id, warehouse_id, qty, value)
       select ${company.id}, ${date}, pool.*
-      from ${tableOf('pool', pools, { ...POOL_COLUMNS, qty: 'numeric', value: 'numeric' })}
+      from ${unsizedTableOf('pool', pools, { ...POOL_COLUMNS, qty: 'numeric', value: 'numeric' })}
       on conflict (company_id, product_id, warehouse_id) do update
         set qty = excluded.qty, value = excluded.value, last_date = greatest(p.last_date, excluded.last_date))`,
     sql`balances as (
       insert into stock_balances (company_id, product_id, warehouse_id, shelf_id, qty)
       select ${company.id}, shelf.*
-      from ${tableOf('shelf', changed(pools, 'shelves'), { ...POOL_COLUMNS, shelfId: 'uuid', qty: 'numeric' })}
+      from ${unsizedTableOf('shelf', changed(pools, 'shelves'), { ...POOL_COLUMNS, shelfId: 'uuid', qty: 'numeric' })}
       on conflict (company_id, product_id, warehouse_id, shelf_id) do update set qty = excluded.qty)`,
     kept.length &&
       sql`kept_layers as (
         insert into stock_layers (company_id, product_id, warehouse_id, date, move_seq, qty)
-        select ${company.id}, layer.* from ${tableOf('layer', kept, { ...LAYER_COLUMNS, qty: 'numeric' })}
+        select ${company.id}, layer.* from ${unsizedTableOf('layer', kept, { ...LAYER_COLUMNS, qty: 'numeric' })}
         on conflict (company_id, product_id, warehouse_id, date, move_seq) do update set qty = excluded.qty)`,
     emptied.length &&
       sql`emptied_layers as (
         delete from stock_layers where ctid = any(array(
           select (select ctid from stock_layers l
             where (l.company_id, l.product_id, l.warehouse_id, l.date, l.move_seq) = (${company.id}, layer.*))
-          from ${tableOf('layer', emptied, LAYER_COLUMNS)})))`,
+          from ${unsizedTableOf('layer', emptied, LAYER_COLUMNS)})))`,
   ];
 }
 
@@ -75,7 +76,7 @@ function journalWrites({ company, now }, { source, date, memo, lines }) {
       insert into journal_lines (company_id, entry_seq, position, debit, credit, account_id)
       select ${company.id}, ${company.lastEntrySeq}, line.position, line.debit, line.credit,
         coalesce(line.id, (select id from accounts where company_id = ${company.id} and key = line.key))
-      from ${tableOf('line', rows, types)})`,
+      from ${unsizedTableOf('line', rows, types)})`,
   ];
 }
 
@@ -90,8 +91,9 @@ export async function writePosting(context, posting) {
     ...(hasMoves ? stockWrites(context, posting) : []),
     ...(hasEntry ? journalWrites(context, posting) : []),
   ].filter(Boolean);
-  await sql`
+  const statement = sql`
     with ${sql.join(writes)}
     update companies set last_move_seq = ${company.lastMoveSeq}, last_entry_seq = ${company.lastEntrySeq}
-    where id = ${company.id}`.execute(db);
+    where id = ${company.id}`;
+  await runPrepared(db, statement);
 }
