@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { entriesSchema, resolutionSchema } from '../../domain/counts/stockCount.js';
-import { id, queryFlag, text } from '../../domain/fields.js';
+import { choice, id, instant, queryFlag, text } from '../../domain/fields.js';
+import { csvFile } from '../controllers/csv.js';
 import { requireCount } from '../services/counts/access.js';
 import { changesTo } from '../services/counts/changes.js';
 import { presentCount, stockCounts } from '../services/counts/counts.js';
@@ -8,9 +9,11 @@ import { recordEntries } from '../services/counts/entries.js';
 import { listEntries } from '../services/counts/history.js';
 import { resolveLine } from '../services/counts/resolve.js';
 import { reviewCount } from '../services/counts/review.js';
+import { importSheet, sheetColumns, varianceColumns } from '../services/counts/sheet.js';
 import { act } from '../services/documents/actions.js';
 import { createDraft } from '../services/documents/drafts.js';
 import { listDocuments } from '../services/documents/list.js';
+import { withNames } from '../services/records/names.js';
 import { actionRoutes, documentQuery } from './shared/documentRoutes.js';
 import { createBody, listQuery, queryOf } from './shared/schemas.js';
 
@@ -37,6 +40,17 @@ function closingRoutes(action) {
   const handle = async (context, input) =>
     presentCount(context, await act(context, stockCounts, input.id, action, input.body), input.query);
   return [{ ...doing, query: WITH_LINES, handle }, preview];
+}
+
+async function sheetFile(context, count) {
+  const { lines } = await presentCount(context, count);
+  return csvFile(`${count.number}-sheet`, sheetColumns(context, count), [lines]);
+}
+
+async function reviewOrFile(context, count, query) {
+  if (!query.format) return reviewCount(context, count, query);
+  const { rows } = await withNames(context, await reviewCount(context, count, {}));
+  return csvFile(`${count.number}-variance`, varianceColumns(context), [rows]);
 }
 
 export const countRoutes = [
@@ -79,8 +93,18 @@ export const countRoutes = [
   }),
   route('get', '/:id/review', {
     summary: 'Differences by value with the entry they post; once finalized, the variance report',
-    query: listQuery().omit({ q: true }),
-    handle: reading(reviewCount),
+    query: listQuery({ format: choice(['csv']) }).omit({ q: true }),
+    handle: reading(reviewOrFile),
+  }),
+  route('get', '/:id/sheet', { summary: 'The count sheet as CSV', handle: reading(sheetFile) }),
+  route('post', '/:id/sheet', {
+    summary: 'Enter the figures of a filled count sheet, as CSV or XLSX',
+    query: queryOf({
+      countedAt: instant.describe('Required if any of its lines has moved since the freeze'),
+    }),
+    takesFile: true,
+    locks: false,
+    handle: (context, input) => importSheet(context, input.id, input.body, input.query),
   }),
   ...Object.keys(stockCounts.transitions).flatMap(closingRoutes),
 ];

@@ -188,3 +188,11 @@ test('a phone that asks for changes gets only the lines that were counted or mov
     [['0A', '0B', '0C'], ['0A', '0C'], []],
   );
 });
+
+test('a slip that took long to arrive does not stand over its correction', async () => {
+  const { product, count } = await countOf(server, 10);
+  const [slippedAt, correctedAt] = [later(), later(3)];
+  later(10);
+  await count.enter(product, 80, { countedAt: slippedAt, sentAt: slippedAt });
+  assert.equal((await count.enter(product, 8, { countedAt: correctedAt, sentAt: later() })).countedQty, '8');
+});

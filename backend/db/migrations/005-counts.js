@@ -28,6 +28,7 @@ export const up = (db) =>
       qty numeric check (qty >= 0),
       counted_by uuid not null,
       counted_at timestamptz not null,
+      claimed_at timestamptz,
       received_at timestamptz not null,
       fingerprint text,
       primary key (company_id, count_id, id)

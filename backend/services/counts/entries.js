@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 import { sql } from 'kysely';
 import { indexBy } from '../../../domain/collections.js';
+import { timeOfEntry } from '../../../domain/counts/clock.js';
 import { placeKey } from '../../../domain/counts/stockCount.js';
 import { conflict, invalidField, Refusal } from '../../../domain/refusal.js';
 import { listed } from '../../../domain/words.js';
@@ -14,11 +15,12 @@ import { lineName, loadLines } from './lines.js';
 
 const placesOf = (entries) => [...indexBy(entries, placeKey).values()];
 
-/** An entry with a time but no id is known by what it says, so that sending it twice changes nothing either. */
+/** An entry with a time of its own but no id is known by what it says, so that sending it twice changes nothing either. */
 function identified({ user }, entry, index) {
   const fingerprint = fingerprintOf(entry);
-  const id = entry.id ?? (entry.countedAt && hash('sha256', user.id + fingerprint).slice(0, 32));
-  return { ...entry, id, fingerprint, index };
+  const claimedAt = entry.countedAt && new Date(entry.countedAt).toISOString();
+  const impliedId = claimedAt && !entry.fromPaper ? hash('sha256', user.id + fingerprint).slice(0, 32) : null;
+  return { ...entry, id: entry.id ?? impliedId, fingerprint, claimedAt, index };
 }
 
 async function withoutRepeats({ db, company }, count, entries) {
@@ -75,11 +77,13 @@ function checkPaperIsTimed(lines, entries) {
   throw new Refusal(422, 'counted_at_needed', message, { countedAt: message });
 }
 
-/** By the server's clock, between the freeze and now. */
-function timeOf({ countedAt, fromPaper }, { sentAt, frozenAt, now }) {
-  if (!countedAt) return now;
-  const gap = sentAt && !fromPaper ? now - Date.parse(sentAt) : 0;
-  return new Date(Math.min(Math.max(Date.parse(countedAt) + gap, Date.parse(frozenAt)), now));
+function timed({ user, now }, { frozenAt }, lines, entries, sentAt) {
+  const linesByPlace = indexBy(lines, placeKey);
+  return entries.map((entry) => {
+    const own = linesByPlace.get(placeKey(entry)).entries.filter(({ countedBy }) => countedBy === user.id);
+    const countedAt = timeOfEntry(entry, own, { sentAt, frozenAt, now });
+    return { ...entry, kind: entry.fromPaper ? 'paper' : 'count', countedAt };
+  });
 }
 
 /** Gives the count with only the lines that the entries are for. */
@@ -90,11 +94,5 @@ export async function recordEntries(context, count, { sentAt, entries: sent }) {
   checkOpen(count);
   const { lines, added } = await linesFor(context, count, entries);
   checkPaperIsTimed(lines, fresh);
-  const clock = { sentAt, frozenAt: count.frozenAt, now: context.now };
-  const timed = fresh.map((entry) => ({
-    ...entry,
-    kind: entry.fromPaper ? 'paper' : 'count',
-    countedAt: timeOf(entry, clock),
-  }));
-  return revise(context, count, { lines, entries: timed, added });
+  return revise(context, count, { lines, entries: timed(context, count, lines, fresh, sentAt), added });
 }

@@ -14,15 +14,17 @@ const ENTRY_COLUMNS = {
   kind: 'text',
   qty: 'numeric',
   countedAt: 'timestamptz',
+  claimedAt: 'timestamptz',
   fingerprint: 'text',
 };
 
 export const insertEntries = ({ db, company, user, now }, count, entries) =>
   sql`
     insert into count_entries (company_id, count_id, counted_by, received_at,
-      id, product_id, shelf_id, kind, qty, counted_at, fingerprint)
+      id, product_id, shelf_id, kind, qty, counted_at, claimed_at, fingerprint)
     select ${company.id}, ${count.id}, ${user.id}, ${now},
-      coalesce(id, gen_random_uuid()), product_id, shelf_id, kind, qty, coalesce(counted_at, ${now}), fingerprint
+      coalesce(id, gen_random_uuid()), product_id, shelf_id, kind, qty, coalesce(counted_at, ${now}),
+      claimed_at, fingerprint
     from ${tableOf('entry', entries, ENTRY_COLUMNS)}`.execute(db);
 
 const KEPT_ON_A_LINE = {

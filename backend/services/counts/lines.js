@@ -27,7 +27,7 @@ const linesQuery = (company, count, places) => sql`
   order by s.sort_key, p.sort_key`;
 
 const entriesQuery = (company, count, places) => sql`
-  select id, seq, product_id, shelf_id, kind, qty, counted_by, counted_at, received_at
+  select id, seq, product_id, shelf_id, kind, qty, counted_by, counted_at, claimed_at, received_at
   from ${rowsOfCount(company, count, 'count_entries', places)} e order by seq`;
 
 // A closed count keeps to the moves that it saw, so its report never changes.
