@@ -1,4 +1,5 @@
 import { accountRoutes } from './accounts.js';
+import { countRoutes } from './counts.js';
 import { importRoutes } from './imports.js';
 import { journalRoutes } from './journal.js';
 import { logisticsRoutes } from './logistics.js';
@@ -12,6 +13,7 @@ import { stockRoutes } from './stock.js';
 /** Every route, as data: the server mounts this table and /openapi.json describes it. */
 export const routes = [
   ...accountRoutes,
+  ...countRoutes,
   ...importRoutes,
   ...journalRoutes,
   ...logisticsRoutes,
