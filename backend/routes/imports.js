@@ -1,6 +1,7 @@
 import { queryFlag, wholeNumber } from '../../domain/fields.js';
 import { importPermission } from '../../domain/imports/kinds.js';
 import { LIMITS } from '../../domain/limits.js';
+import { csvFile } from '../controllers/csv.js';
 import { importFile } from '../services/imports/importFile.js';
 import { openingStockImports } from '../services/imports/openingStock.js';
 import { productImports } from '../services/imports/products.js';
@@ -21,4 +22,18 @@ const importRoute = (kind) => ({
   handle: (context, { query, body }) => importFile(context, kind, body, query),
 });
 
-export const importRoutes = [productImports, openingStockImports].map(importRoute);
+function templateRoute(kind) {
+  const headings = Object.values(kind.columns).map(({ title }) => ({ label: title }));
+  return {
+    method: 'get',
+    path: `/imports/${kind.name}/template`,
+    permission: importPermission(kind),
+    summary: 'A CSV file with the header row, to fill in',
+    handle: () => csvFile(`${kind.name}-template`, headings, []),
+  };
+}
+
+export const importRoutes = [productImports, openingStockImports].flatMap((kind) => [
+  importRoute(kind),
+  templateRoute(kind),
+]);

@@ -9,7 +9,9 @@ const SLOWEST_BYTES_PER_MS = 20;
 export async function pickSpreadsheet() {
   const file = await pickFile();
   if (file?.size > LIMITS.requestBytes)
-    throw new Error(`The file is larger than ${LIMITS.requestBytes / 2 ** 20} MB. Split it into smaller files.`);
+    throw new Error(
+      `The file is larger than ${LIMITS.requestBytes / 2 ** 20} MB. Split it into smaller files.`,
+    );
   return file && { name: file.name, bytes: await file.arrayBuffer() };
 }
 
