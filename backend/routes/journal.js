@@ -1,15 +1,19 @@
 import { accountCode } from '../../domain/accounts.js';
 import { id, queryFlag, text } from '../../domain/fields.js';
+import { journalCsv } from '../controllers/journal.js';
 import { listJournal } from '../services/journal/entries.js';
 import { listAccounts } from '../services/ledger/accounts.js';
 import { latestReconciliation, reconcile } from '../services/reconciliation/reconcile.js';
 import { readOnlyRoutes } from './shared/recordRoutes.js';
+import { FORMAT } from './shared/reportRoute.js';
 import { DATE_RANGE, listQuery, queryOf } from './shared/schemas.js';
 
-const journalQuery = listQuery({ ...DATE_RANGE, sourceId: id, sourceType: text(), accountCode });
+const journalQuery = listQuery({ ...DATE_RANGE, ...FORMAT, sourceId: id, sourceType: text(), accountCode });
 
 export const journalRoutes = [
-  ...readOnlyRoutes('journal-entries', journalQuery, listJournal),
+  ...readOnlyRoutes('journal-entries', journalQuery, (context, query) =>
+    (query.format === 'csv' ? journalCsv : listJournal)(context, query),
+  ),
   {
     method: 'get',
     path: '/accounts',

@@ -1,6 +1,9 @@
-import { inventoryValue } from '../../domain/reports/stock.js';
+import { inventoryAge, inventoryValue, lowStock, stockMovement } from '../../domain/reports/stock.js';
 import { homeFigures } from '../services/reports/home.js';
+import { readInventoryAge } from '../services/reports/inventoryAge.js';
 import { readInventoryValue } from '../services/reports/inventoryValue.js';
+import { readLowStock } from '../services/reports/lowStock.js';
+import { readStockMovement } from '../services/reports/stockMovement.js';
 import { reportRoute } from './shared/reportRoute.js';
 
 export const reportRoutes = [
@@ -11,5 +14,8 @@ export const reportRoutes = [
     summary: 'The figures on Home, less what the role may not see',
     handle: homeFigures,
   },
+  reportRoute(stockMovement, readStockMovement),
   reportRoute(inventoryValue, readInventoryValue),
+  reportRoute(inventoryAge, readInventoryAge),
+  reportRoute(lowStock, readLowStock),
 ];

@@ -20,9 +20,12 @@ export function cellText({ key, kind, unit }, row, format) {
 
 export const hasMoney = (columns) => columns.some(({ kind }) => kind === 'money' || kind === 'price');
 
-/** `[label, text]` for each column that has a total. */
-export const totalFacts = (columns, totals, format) =>
-  columns
+/** A column that is `offTable` shows only among the totals and in the CSV. */
+export const tableColumns = ({ columns }) => columns.filter(({ offTable }) => !offTable);
+
+/** `[label, text]` for each total: those that the report lists, or else those of its columns. */
+export const totalFacts = (report, totals, format) =>
+  (report.totals ?? report.columns)
     .filter(({ key }) => key in totals)
     .map(({ key, label, kind }) => [label, valueText(kind, totals[key], format)]);
 

@@ -4,7 +4,7 @@ import { OPEN_ORDER_STATUSES } from '../../../domain/documents/purchaseOrder.js'
 import { HOME_FIGURES } from '../../../domain/roles.js';
 import { countMachinesDown } from '../machines/status.js';
 import { fromCompany } from '../records/tables.js';
-import { lowStockProducts } from './lowStock.js';
+import { countLowStock } from './lowStock.js';
 
 const valueOf = async (query, aggregate) =>
   (await query.select(aggregate.as('value')).executeTakeFirst()).value;
@@ -22,7 +22,7 @@ async function payablesDue(context) {
 }
 
 const FIGURES = {
-  lowStock: (context) => countOf(lowStockProducts(context)),
+  lowStock: countLowStock,
   openOrders: documentsIn('purchase-orders', OPEN_ORDER_STATUSES),
   payablesDue,
   productionInProgress: documentsIn('production-orders', ['in_progress']),

@@ -2,29 +2,47 @@
 // page of one reading counts the same moves: those up to `upToSeq`, which travels in the cursor.
 import { setImmediate as letOthersIn } from 'node:timers/promises';
 import { sql } from 'kysely';
+import { sum } from '../../../domain/decimal.js';
 import { readCursor, writeCursor } from '../../db/paging.js';
 import { rowsOf } from '../../db/sql.js';
 
 const PRODUCTS_PER_STEP = 5000;
 const MOVES_PER_STEP = 40_000;
 
-/** Where a reading stands: the moves that it counts, the row it goes on from, and how far one step may go. */
-export async function readingAt({ db, company }, cursor) {
-  const [{ moves, products }] = await rowsOf(
-    db,
-    sql`select last_move_seq as moves, (select count(*) from products where company_id = c.id) as products
-      from companies c where id = ${company.id}`,
+/**
+ * Where a reading stands: the moves that it counts, the row it goes on from, and how far one step may go. The totals
+ * named in `carried` are costly, so they too travel in the cursor.
+ */
+export async function readingAt({ db, company }, cursor, carried = []) {
+  const [upToSeq, sortKey, place, ...figures] = cursor
+    ? readCursor(cursor, ['bigint', 'text', 'text', ...carried.map(() => 'numeric')])
+    : [company.lastMoveSeq, '', ''];
+  const totals = cursor && Object.fromEntries(carried.map((name, index) => [name, figures[index]]));
+  const [{ count }] = await rowsOf(db, sql`select count(*) from products where company_id = ${company.id}`);
+  const stepSize = Math.min(
+    PRODUCTS_PER_STEP,
+    Math.ceil((MOVES_PER_STEP * (count + 1)) / (company.lastMoveSeq + 1)),
   );
-  const [upToSeq, sortKey, place] = cursor ? readCursor(cursor, ['bigint', 'text', 'text']) : [moves, '', ''];
-  const stepSize = Math.min(PRODUCTS_PER_STEP, Math.ceil((MOVES_PER_STEP * (products + 1)) / (moves + 1)));
-  return { upToSeq, sortKey, place, stepSize };
+  return { upToSeq, sortKey, place, totals, stepSize };
 }
 
 export const inWarehouse = (warehouseId) => (warehouseId ? sql`warehouse_id = ${warehouseId}` : sql`true`);
 
+/** SQL for the moves that a reading does not count. */
+export const movesSince = (company, { upToSeq }) =>
+  sql`(select * from stock_moves where company_id = ${company.id} and seq > ${upToSeq} offset 0)`;
+
+/** A column for products: whether the product has any such move. */
+export const movedSince = (company, reading) =>
+  sql`id in (select product_id from ${movesSince(company, reading)} m) as moved_since`;
+
+/** Those of product `p`. Adding 0 keeps the planner on that product's index. */
+export const ownMovesSince = ({ upToSeq }) => sql`(
+  select * from stock_moves where p.moved_since and company_id = p.company_id and product_id = p.id and seq + 0 > ${upToSeq})`;
+
 /**
  * One page of rows, by product code. `rowsOfProduct` is SQL for the rows of product `p`, told apart by their text column
- * `place`. `p.moved_since` is true if the product has moves that the reading does not count.
+ * `place`.
  */
 export async function pageOfProducts({ db, company }, reading, limit, rowsOfProduct) {
   const productsFrom = (sortKey) =>
@@ -33,8 +51,7 @@ export async function pageOfProducts({ db, company }, reading, limit, rowsOfProd
     select p.sort_key, p.id as product_id, p.name as product_name, p.code as product_code,
       (select code from units where company_id = p.company_id and id = p.base_unit_id) as product_unit, found.*
     from (
-      select *,
-        id in (select product_id from stock_moves where company_id = ${company.id} and seq > ${reading.upToSeq}) as moved_since
+      select *, ${movedSince(company, reading)}
       ${productsFrom(sortKey)} limit ${reading.stepSize}) p,
     lateral (${rowsOfProduct} offset 0) found
     where (p.sort_key, found.place collate "C") >= (${reading.sortKey}, ${reading.place})
@@ -52,6 +69,27 @@ export async function pageOfProducts({ db, company }, reading, limit, rowsOfProd
   const next = rows[limit];
   return {
     rows: rows.slice(0, limit).map(({ sortKey, place, ...row }) => row),
-    nextCursor: next ? writeCursor([reading.upToSeq, next.sortKey, next.place]) : null,
+    nextCursor: next
+      ? writeCursor([reading.upToSeq, next.sortKey, next.place, ...Object.values(reading.totals ?? {})])
+      : null,
   };
+}
+
+/** Adds up the one row that `totalsOf(inStep)` selects in each step. `inStep(column)` is SQL for that step's products. */
+export async function sumOverProducts({ db, company }, stepSize, totalsOf) {
+  const parts = [];
+  for (let first = '00000000-0000-0000-0000-000000000000'; first; await letOthersIn()) {
+    const [next] = await rowsOf(
+      db,
+      sql`select id from products where company_id = ${company.id} and id >= ${first}
+        order by id offset ${stepSize} limit 1`,
+    );
+    const inStep = (column) => sql`company_id = ${company.id} and ${sql.ref(column)} >= ${first}
+      and ${next ? sql`${sql.ref(column)} < ${next.id}` : sql`true`}`;
+    parts.push(...(await rowsOf(db, totalsOf(inStep))));
+    first = next?.id;
+  }
+  return Object.fromEntries(
+    Object.keys(parts[0]).map((name) => [name, sum(parts, (part) => String(part[name] ?? 0)).toString()]),
+  );
 }

@@ -1,19 +1,17 @@
 // Past stock is worked out backwards from what is held now, since the recent past is what people ask for.
 import { sql } from 'kysely';
-import { shiftDay } from '../../../domain/dates.js';
 import { rowsOf } from '../../db/sql.js';
-import { inWarehouse } from './productPages.js';
+import { inWarehouse, movesSince } from './productPages.js';
 
 /** The value that came in and went out on each day up to `to`. */
-export const valueByDay = ({ db, company }, { upToSeq }, { warehouseId, to = 'infinity' }) =>
+export const valueByDay = ({ db, company }, reading, { warehouseId, to = 'infinity' }) =>
   rowsOf(
     db,
     sql`select date, sum(in_value) as in_value, sum(out_value) as out_value, sum(in_value - out_value) as value
       from (
         select date, warehouse_id, in_value, out_value from stock_days where company_id = ${company.id}
         union all
-        select date, warehouse_id, least(-value, 0), least(value, 0) from stock_moves
-        where company_id = ${company.id} and seq > ${upToSeq}) days
+        select date, warehouse_id, least(-value, 0), least(value, 0) from ${movesSince(company, reading)} m) days
       where date <= ${to}::date and ${inWarehouse(warehouseId)} group by date`,
   );
 
@@ -40,9 +38,7 @@ export function stockOfProduct({ upToSeq }, { warehouseId, from, to }) {
       and ${to ? sql`(pool.last_date <= ${to} or (select min(date) ${ownMoves}) <= ${to})` : sql`true`}`;
 }
 
-/** SQL for the warehouses that held product `p` at the end of `day`, or hold it now, in the order of their names. */
-export const holdingsOfProduct = (reading, warehouseId, day) => sql`
-  select w.sort_key as place, w.id as warehouse_id, w.name as warehouse_name, trim_scale(qty) as qty_base, value
-  from (${stockOfProduct(reading, { warehouseId, from: day ? shiftDay(day, 1) : 'infinity', to: day })}) held,
-    lateral (select * from warehouses where company_id = p.company_id and id = held.warehouse_id limit 1) w
-  where qty > 0`;
+/** Names the warehouse on each of a product's `rows`, and orders them by it. */
+export const withWarehouse = (rows) => sql`
+  select w.sort_key as place, w.name as warehouse_name, held.* from (${rows}) held,
+    lateral (select * from warehouses where company_id = p.company_id and id = held.warehouse_id limit 1) w`;

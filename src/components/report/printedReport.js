@@ -1,11 +1,11 @@
 import { LIMITS } from '../../../domain/limits';
 import { rowsByPage } from '../../../domain/pages';
 import { ENTITIES, REFERENCES } from '../../../domain/references';
-import { cellText, hasMoney, isFigure } from '../../../domain/reports/columns';
+import { cellText, hasMoney, isFigure, tableColumns, totalFacts } from '../../../domain/reports/columns';
 import { capitalized } from '../../../domain/words';
 import { api } from '../../api/client';
 import { printedChart } from '../charts/printedChart';
-import { printedTable } from '../export/printedPage';
+import { printedFacts, printedTable } from '../export/printedPage';
 import { DATE_LABELS } from './DateFilter';
 
 const MOST_COLUMNS_UPRIGHT = 7;
@@ -18,7 +18,9 @@ const filterFacts = (filters, format) =>
   });
 
 /** Reads every row of a report, and gives the page for a PdfButton. */
-export async function printedReport({ name, title, columns, charts }, filters, { currency }, format) {
+export async function printedReport(report, filters, { currency }, format) {
+  const { name, title, charts } = report;
+  const columns = tableColumns(report);
   const pageAt = (cursor) =>
     api.get(`/reports/${name}`, { params: { ...filters, cursor, limit: LIMITS.pageSize } });
   const first = await pageAt();
@@ -37,6 +39,7 @@ export async function printedReport({ name, title, columns, charts }, filters, {
       ['Printed', format.dateTime(Date.now())],
     ],
     sections: [
+      printedFacts({ title: 'Totals', facts: totalFacts(report, first.totals, format) }),
       ...charts.map((chart) => printedChart(chart, first.charts[chart.key], format)),
       printedTable({
         columns: columns.map((column) => ({ label: column.label, figure: isFigure(column) })),

@@ -1,10 +1,14 @@
 import { EntryTable } from '../../components/document/EntryTable';
+import { CsvButton } from '../../components/export/ShareButtons';
+import { Stack } from '../../components/Layout';
+import { NOTHING_FOUND } from '../../components/list/ListTools';
 import { PagedList } from '../../components/list/PagedList';
 import { RecordCard } from '../../components/list/RecordCard';
 import { Screen } from '../../components/Screen';
-import { useFormat } from '../../hooks/useCompany';
+import { useFormat, useToday } from '../../hooks/useCompany';
 import { useOpener } from '../../hooks/useOpener';
 import { usePages } from '../../hooks/useRead';
+import { JournalFilters } from './JournalFilters';
 import { ReconciliationCard } from './ReconciliationCard';
 
 const NO_ENTRIES = {
@@ -13,9 +17,10 @@ const NO_ENTRIES = {
   text: 'Every change to stock or payables is posted here by itself.',
 };
 
-export function JournalScreen() {
-  const [format, opener] = [useFormat(), useOpener()];
-  const pages = usePages('/journal-entries');
+/** The route's params are the API's filters. */
+export function JournalScreen({ navigation, route: { params: filters = {} } }) {
+  const [format, opener, today] = [useFormat(), useOpener(), useToday()];
+  const pages = usePages('/journal-entries', filters);
   const renderEntry = (entry) => (
     <RecordCard
       title={entry.sourceNumber}
@@ -26,9 +31,21 @@ export function JournalScreen() {
       <EntryTable lines={entry.lines} />
     </RecordCard>
   );
+  const header = (
+    <Stack gap="m">
+      <ReconciliationCard />
+      <JournalFilters filters={filters} onChange={navigation.setParams} />
+    </Stack>
+  );
+  const footer = pages.items?.length > 0 && (
+    <CsvButton name={`journal-${today}`} path="/journal-entries" params={{ ...filters, format: 'csv' }} />
+  );
+  const empty = Object.values(filters).some(Boolean)
+    ? { ...NOTHING_FOUND, text: 'Try other filters.' }
+    : NO_ENTRIES;
   return (
-    <Screen title="Journal" staleSince={pages.staleSince} scroll={false}>
-      <PagedList pages={pages} header={<ReconciliationCard />} renderItem={renderEntry} empty={NO_ENTRIES} />
+    <Screen title="Journal" staleSince={pages.staleSince} scroll={false} footer={footer}>
+      <PagedList {...{ pages, header, empty }} renderItem={renderEntry} />
     </Screen>
   );
 }

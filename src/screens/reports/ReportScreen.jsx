@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { totalFacts } from '../../../domain/reports/columns';
+import { tableColumns, totalFacts } from '../../../domain/reports/columns';
 import { periodsUpTo } from '../../../domain/reports/periods';
 import { Card } from '../../components/Card';
 import { ChartCard } from '../../components/charts/ChartCard';
@@ -24,7 +24,7 @@ const withoutBlanks = (params = {}) =>
 
 /** Any report. The route's params are its filters. */
 export function ReportScreen({ report, navigation, route }) {
-  const { name, title, icon, emptyText, columns, charts, opens } = report;
+  const { name, title, icon, emptyText, charts, opens } = report;
   const [company, format, today] = [useCompany(), useFormat(), useToday()];
   const [width, onLayout] = useWidth();
   const { fontScale } = useWindowDimensions();
@@ -34,9 +34,16 @@ export function ReportScreen({ report, navigation, route }) {
   const hasRows = rows?.length > 0;
   const layout = useMemo(
     () =>
-      rows && tableLayout(columns, [...rows, data.totals], { format, fontScale, width: width - ROW_INSET }),
-    [columns, rows, data, format, fontScale, width],
+      rows &&
+      tableLayout(tableColumns(report), [...rows, data.totals], {
+        format,
+        fontScale,
+        width: width - ROW_INSET,
+      }),
+    [report, rows, data, format, fontScale, width],
   );
+
+  const endsInTotals = !hasMore && layout?.figures.some(({ key }) => key in data.totals);
 
   /** A role has only its own screens, so some rows lead nowhere. */
   function openerOf(row) {
@@ -58,7 +65,7 @@ export function ReportScreen({ report, navigation, route }) {
       {hasRows && (
         <>
           <Card title="Totals">
-            <Facts facts={totalFacts(columns, data.totals, format)} size={16} />
+            <Facts facts={totalFacts(report, data.totals, format)} size={16} />
           </Card>
           {charts.map((chart) => (
             <ChartCard key={chart.key} chart={chart} plot={data.charts[chart.key]} />
@@ -77,7 +84,7 @@ export function ReportScreen({ report, navigation, route }) {
   return (
     <Screen title={title} staleSince={pages.staleSince} scroll={false} footer={hasRows && footer}>
       <PagedList
-        pages={{ ...pages, items: hasRows ? [HEAD, ...rows, ...(hasMore ? [] : [TOTALS])] : rows }}
+        pages={{ ...pages, items: hasRows ? [HEAD, ...rows, ...(endsInTotals ? [TOTALS] : [])] : rows }}
         header={header}
         gap={null}
         keyOf={(_line, index) => String(index)}
