@@ -7,19 +7,25 @@ import { Screen } from '../../components/Screen';
 import { useCan } from '../../hooks/useCompany';
 import { useDeletion } from '../../hooks/useDeletion';
 
-export function MasterForm({ description: { entity, Fields }, record, title, kept, saveThen }) {
+export function MasterForm({ description, record, title, kept, saveThen }) {
+  const { entity, Fields, createLabel = 'Save', announce = () => flashDone('Saved') } = description;
   const navigation = useNavigation();
   const mayWrite = useCan()(`write:${entity}`);
-  const deletion = useDeletion(entity, record, kept.forget);
+  const deletion = useDeletion(entity, record, kept.forget, description.deletion);
 
-  const save = saveThen(() => {
-    flashDone('Saved');
+  const save = saveThen((saved) => {
+    announce(saved);
     navigation.goBack();
   });
   const footer = (
     <>
       <FormRefusal />
-      <SubmitButton as={OnlineButton} label="Save" offlineLabel="Connect to save" onPress={save} />
+      <SubmitButton
+        as={OnlineButton}
+        label={record ? 'Save' : createLabel}
+        offlineLabel="Connect to save"
+        onPress={save}
+      />
     </>
   );
   return (
