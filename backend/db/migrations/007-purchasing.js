@@ -5,6 +5,9 @@ export const up = (db) =>
   sql`
     create table price_lists (${MASTER_COLUMNS}, name text not null, items jsonb not null);
 
+    alter table supplier_invoices
+      add excess numeric generated always as (greatest(paid + returned - amount, 0)) stored;
+
     -- The credit that is left once all of a supplier's invoices are settled.
     create table supplier_credits (
       company_id uuid not null,

@@ -75,8 +75,6 @@ export async function settleCredit(context, supplierId, { freed = ZERO, opened }
     on conflict (company_id, supplier_id) do update set amount = excluded.amount`.execute(db);
 }
 
-const EXCESS = sql`greatest(paid + returned - amount, 0)`;
-
 /** The one way in which invoices change, so that credit always follows. */
 export async function changeInvoices(context, supplierId, { ids, assignment }) {
   const { db, company } = context;
@@ -84,9 +82,9 @@ export async function changeInvoices(context, supplierId, { ids, assignment }) {
     db,
     sql`
       with changed as (${updateOf(company, { ids, assignment: sql`${assignment}, credited = 0` })} returning *)
-      select sum(balance) as opened, sum(${EXCESS}) + (
+      select sum(balance) as opened, sum(excess) + (
         -- The statement's own update is not visible here, so these are the rows as they were.
-        select sum(credited - ${EXCESS}) from supplier_invoices
+        select sum(credited - excess) from supplier_invoices
         where company_id = ${company.id} and ${isAnyOf('id', ids)}) as freed
       from changed`,
   );

@@ -66,20 +66,26 @@ const hasStatus = (status, today) =>
 const matchesSearch = ({ company }, q) => sql`(strpos(lower(number), lower(${q})) > 0 or supplier_id in (
   select id from suppliers where company_id = ${company.id} and ${matchesWords('searchText', q)}))`;
 
-const AMOUNTS = ['amount', 'paid', 'returned', 'credited', 'balance'];
+const receivedInto = ({ company }, warehouseId) => sql`receipt_id in (select owner_id from record_links
+  where company_id = ${company.id} and target_id = ${warehouseId} and owner_entity = 'goods-receipts')`;
 
-export async function listInvoices(context, query) {
-  const invoices = filtered(fromCompany(context, 'supplierInvoices').selectAll(), [
+export const matchingInvoices = (context, query) =>
+  filtered(fromCompany(context, 'supplierInvoices').selectAll(), [
     ['id', '=', query.id],
     ['supplierId', '=', query.supplierId],
     ['receiptId', '=', query.receiptId],
     ['date', '>=', query.from],
     ['date', '<=', query.to],
   ])
+    .$if(Boolean(query.warehouseId), (all) => all.where(receivedInto(context, query.warehouseId)))
     .$if(Boolean(query.status), (all) => all.where(hasStatus(query.status, context.today)))
     .$if(Boolean(query.q), (all) => all.where(matchesSearch(context, query.q)));
+
+const AMOUNTS = ['amount', 'paid', 'returned', 'credited', 'excess', 'balance'];
+
+export async function listInvoices(context, query) {
   const order = { keys: { date: 'date', seq: 'bigint' }, descending: query.newestFirst };
-  const { items, nextCursor } = await pageOf(invoices, order, query);
+  const { items, nextCursor } = await pageOf(matchingInvoices(context, query), order, query);
   return {
     items: items.map(({ companyId, seq, ...invoice }) => ({
       ...amountsAsText(invoice, AMOUNTS, context.company.currencyDecimals),

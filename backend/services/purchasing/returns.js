@@ -6,6 +6,7 @@ import { id } from '../../../domain/fields.js';
 import { credit, debit } from '../../../domain/ledger/entry.js';
 import { unreturnedOf, valueReturnLines } from '../../../domain/purchasing/returning.js';
 import { conflict } from '../../../domain/refusal.js';
+import { searchable } from '../../../domain/search.js';
 import { fromBase } from '../../../domain/units.js';
 import { badLine, completeLines, ledgerLine } from '../documents/lines.js';
 import { documentOf, requireDocument } from '../documents/rows.js';
@@ -55,16 +56,26 @@ async function loadReceipt(context, receiptId) {
 }
 
 /** What can still go back from a receipt, by product, in the unit that it came in. */
-export async function returnableGoods(context, receiptId) {
+export async function returnableGoods(context, receiptId, q = '') {
   const { receipt, unreturned } = await loadReceipt(context, receiptId);
   const received = indexBy(receipt.lines, (line) => line.productId);
-  const items = [...unreturned]
+  const goods = [...unreturned]
     .filter(([, { qtyBase }]) => isPositive(qtyBase))
     .map(([productId, { qtyBase }]) => {
       const { unitId, factor } = received.get(productId);
-      return { productId, unitId, qty: qtyText(fromBase(qtyBase, factor)) };
+      return { id: productId, productId, unitId, qty: qtyText(fromBase(qtyBase, factor)) };
     });
-  return { receiptId, supplierId: receipt.supplierId, warehouseId: receipt.warehouseId, items };
+  const words = searchable(q).split(' ');
+  const items = (await withNames(context, goods)).filter(({ productName, productCode }) =>
+    words.every((word) => searchable(`${productName} ${productCode}`).includes(word)),
+  );
+  return {
+    receiptId,
+    supplierId: receipt.supplierId,
+    warehouseId: receipt.warehouseId,
+    items,
+    nextCursor: null,
+  };
 }
 
 async function overReturn(context, document, { index, returnableQty }) {

@@ -1,7 +1,8 @@
+import { payablesReport, purchasingReport } from '../../../domain/reports/purchasing';
 import { inventoryValue } from '../../../domain/reports/stock';
 import { ReportScreen } from './ReportScreen';
 
-const REPORTS = [inventoryValue];
+const REPORTS = [inventoryValue, purchasingReport, payablesReport];
 
 export const reports = {
   title: 'Reports',
