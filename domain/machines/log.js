@@ -1,8 +1,6 @@
 // What a machine's log of stops may hold.
 import { byStart, isoOf, spanOf } from './spans.js';
 
-export const statusOf = ({ stops, runs }) => (stops.length ? 'down' : runs.length ? 'running' : 'idle');
-
 /** What is wrong with a stop's times, as `{field, message}`, if anything is. */
 export function timeProblem(stop, now) {
   const { start, end } = spanOf(stop, now);
@@ -33,23 +31,13 @@ export function overlapsAmong(stops, now) {
   return overlaps;
 }
 
-/** The times that make `stop` cover `wanted` as well, or null if it does already. */
+/** The times that make `stop` cover `wanted` as well, or null if it does already or the two do not meet. */
 export function extensionOf(stop, wanted, now) {
   const [has, wants] = [stop, wanted].map((each) => spanOf(each, now));
+  if (stop.machineId !== wanted.machineId || wants.start > has.end || wants.end < has.start) return null;
   if (wants.start >= has.start && wants.end <= has.end) return null;
   return {
     start: isoOf(Math.min(has.start, wants.start)),
     end: (wants.end > has.end ? wanted : stop).end ?? null,
   };
 }
-
-/** "3 Mar 2026, 08:00 – 11:00", with the second date only where it differs. `format` is the company's. */
-export function timesText({ start, end }, format) {
-  if (!end) return `since ${format.dateTime(start)}`;
-  const [from, to] = [start, end].map((time) => format.dateTime(time));
-  const isSameDay = from.split(',')[0] === to.split(',')[0];
-  return `${from} – ${isSameDay ? format.time(end) : to}`;
-}
-
-export const overlapMessage = (other, format) =>
-  `This overlaps the stop “${other.reason}”, ${timesText(other, format)}`;

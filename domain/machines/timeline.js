@@ -7,17 +7,15 @@ import { workingTime } from './workingHours.js';
  */
 export function timelineOf({ schedules, stops, runs }, period) {
   const idle = workingTime(schedules, period).map((span) => ({ ...span, state: 'idle' }));
-  const running = flattened(runs).map(({ start, end, number }) => ({
+  const running = flattened(runs).map(({ start, end }) => ({
     start,
     end,
     state: 'running',
-    label: number,
   }));
-  const stopped = flattened(stops).map(({ start, end, kind, reason }) => ({
+  const stopped = flattened(stops).map(({ start, end, kind }) => ({
     start,
     end,
     state: kind,
-    label: reason,
   }));
   const segments = overlaid(clipped(overlaid(idle, running), period.elapsed), stopped);
   const asText = (span) => ({ ...span, start: isoOf(span.start), end: isoOf(span.end) });

@@ -48,7 +48,7 @@ export function workingTime(schedules, period) {
 export const patternsOf = (shifts) =>
   [...groupBy(shifts, ({ start, end }) => start + end).values()].map((same) => ({
     start: same[0].start,
-    end: same[0].end,
+    end: same[0].end.replace('24:', '00:'),
     days: WEEKDAYS.filter((day) => same.some((shift) => shift.day === day)),
   }));
 

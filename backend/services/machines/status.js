@@ -1,7 +1,7 @@
 // A machine's status is worked out from its stops and its production orders, never stored.
 import { sql } from 'kysely';
 import { groupBy } from '../../../domain/collections.js';
-import { statusOf } from '../../../domain/machines/log.js';
+import { statusOf } from '../../../domain/machines/board.js';
 import { conflict } from '../../../domain/refusal.js';
 import { isAnyOf } from '../../db/sql.js';
 import { fromCompany } from '../records/tables.js';

@@ -1,10 +1,11 @@
 // Logs, ends, corrects and deletes stops. Writes hold the company's lock, so what is checked here stays true.
 import { randomUUID } from 'node:crypto';
 import { formatsFor } from '../../../domain/format.js';
-import { overlapMessage, overlapsAmong, timeProblem } from '../../../domain/machines/log.js';
+import { overlapsAmong, timeProblem } from '../../../domain/machines/log.js';
 import { sentStopSchema, stopSchema } from '../../../domain/machines/schemas.js';
 import { isoOf, spanOf } from '../../../domain/machines/spans.js';
 import { correctedTap, notJustBefore, withCorrectedTaps } from '../../../domain/machines/taps.js';
+import { overlapMessage } from '../../../domain/machines/wording.js';
 import { conflict, conflictWith, invalidField } from '../../../domain/refusal.js';
 import { validate } from '../../../domain/validate.js';
 import { changesTo } from '../records/changes.js';

@@ -1,0 +1,38 @@
+import { useEffect, useMemo } from 'react';
+import { LIMITS } from '../../../../domain/limits';
+import { afterTaps } from '../../../../domain/machines/board';
+import { usePages } from '../../../hooks/useRead';
+import { useOutbox } from '../../../stores/outbox';
+import { isTap } from './taps';
+
+/** Other phones log stops too. */
+export const LIVE = { refetchInterval: 20_000 };
+
+export const useReasons = () =>
+  usePages('/downtime-reasons', { archived: false, limit: LIMITS.pageSize }).items ?? [];
+
+/** The read of every machine, as it stands after this phone's unsent `taps`, which each machine also lists. */
+export function useMachines() {
+  const pages = usePages('/machines', { limit: LIMITS.pageSize }, LIVE);
+  const outbox = useOutbox(({ items }) => items);
+  const { items: known, staleSince, loadMore } = pages;
+  // Read now, so that the reasons are on the phone by the time there is no signal.
+  useReasons();
+  useEffect(() => {
+    if (!staleSince) loadMore();
+  });
+
+  const items = useMemo(() => {
+    if (!known) return undefined;
+    const taps = outbox.filter(isTap);
+    const waiting = taps.filter(({ refusal }) => !refusal).map(({ stop }) => stop);
+    const over = staleSince
+      ? known.flatMap(({ stops }) => stops).filter(({ end }) => Date.parse(end) < Date.now())
+      : [];
+    return afterTaps(known, [...over, ...waiting]).map((machine) => ({
+      ...machine,
+      taps: taps.filter(({ stop }) => stop.machineId === machine.id),
+    }));
+  }, [known, outbox, staleSince]);
+  return { ...pages, items };
+}

@@ -1,0 +1,39 @@
+import { useState } from 'react';
+import { flashDone, flashError } from '../../../components/Flashes';
+import { useCan } from '../../../hooks/useCompany';
+import { ReasonSheet } from './ReasonSheet';
+import { tapRunningAgain, tapStopped } from './taps';
+
+/** Gives `buttonFor(machine)`, the props of its one button if it has one, and the `sheet` that asks for a reason. */
+export function useStopButton() {
+  const mayLog = useCan()('write:downtimes');
+  const [asking, setAsking] = useState(null);
+  const confirm = (tap, message) => tap.then(() => flashDone(message), flashError);
+
+  function buttonFor(machine) {
+    if (!mayLog || machine.archived) return null;
+    const button =
+      machine.status === 'down'
+        ? {
+            label: 'Running again',
+            icon: 'play',
+            tone: 'success',
+            onPress: () => confirm(tapRunningAgain(machine), 'Stop ended'),
+          }
+        : {
+            label: 'Machine stopped',
+            icon: 'stop',
+            onPress: () => setAsking({ machine, start: new Date().toISOString() }),
+          };
+    return { ...button, accessibilityLabel: `${button.label}: ${machine.name}` };
+  }
+
+  const sheet = asking && (
+    <ReasonSheet
+      title={`Why did ${asking.machine.name} stop?`}
+      onPick={(reason) => confirm(tapStopped(asking.machine, asking.start, reason), 'Stop logged')}
+      onClose={() => setAsking(null)}
+    />
+  );
+  return { buttonFor, sheet };
+}
