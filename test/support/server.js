@@ -35,5 +35,5 @@ export async function startServer(settings = {}) {
   const url = `http://127.0.0.1:${port}`;
 
   const signIn = (email) => signInAt(url, (address) => codes.get(address), email);
-  return { url, db: runtime.db, codes, signIn };
+  return { url, runtime, db: runtime.db, codes, signIn };
 }
