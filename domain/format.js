@@ -33,6 +33,7 @@ export function formatsFor({ currency, currencyDecimals, timeZone }, usesDecimal
     amount: orDash((value) => number(amountText(value, currencyDecimals))),
     unitCost: orDash((value) => number(priceText(value, currencyDecimals))),
     price: orDash((value) => withUnit(priceText(value, currencyDecimals), currency)),
+    hours: orDash((value) => withUnit(amountText(value, 2), 'h')),
     date: orDash((day) => format(parseISO(day), 'd MMM yyyy')),
     dateTime: inZone('d MMM yyyy, HH:mm'),
     time: inZone('HH:mm'),

@@ -37,7 +37,9 @@ export async function reportPage(report, read, context, query) {
 const csvColumns = (columns, { currency }) => [
   ...columns.map(({ key, label, kind }) => ({
     key,
-    label: label + ({ money: ` (${currency})`, price: ` (${currency})`, percent: ' (%)' }[kind] ?? ''),
+    label:
+      label +
+      ({ money: ` (${currency})`, price: ` (${currency})`, percent: ' (%)', hours: ' (h)' }[kind] ?? ''),
   })),
   ...unique(columns.flatMap(({ unit }) => unit ?? [])).map((key) => ({ key, label: 'Unit' })),
 ];

@@ -5,6 +5,7 @@ import { csvFile } from '../controllers/csv.js';
 import { importFile } from '../services/imports/importFile.js';
 import { openingStockImports } from '../services/imports/openingStock.js';
 import { productImports } from '../services/imports/products.js';
+import { downtimeImports } from '../services/machines/importLog.js';
 import { queryOf } from './shared/schemas.js';
 
 const titlesOf = ({ columns }) =>
@@ -33,7 +34,7 @@ function templateRoute(kind) {
   };
 }
 
-export const importRoutes = [productImports, openingStockImports].flatMap((kind) => [
+export const importRoutes = [productImports, openingStockImports, downtimeImports].flatMap((kind) => [
   importRoute(kind),
   templateRoute(kind),
 ]);

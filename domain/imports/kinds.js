@@ -1,7 +1,8 @@
+import { downtimesImport } from './downtimes.js';
 import { openingStockImport } from './openingStock.js';
 import { productsImport } from './products.js';
 
 /** What the Import screen offers. docs/importing.md describes a kind. */
-export const IMPORT_KINDS = [productsImport, openingStockImport];
+export const IMPORT_KINDS = [productsImport, openingStockImport, downtimesImport];
 
 export const importPermission = ({ entity }) => `write:${entity}`;

@@ -1,11 +1,11 @@
 // The figures of docs/machines.md. Time is added up in whole milliseconds, and rounded only as it is given out.
 // A stop here is a span with its `kind`, its `reason`, and `isOpen` if its end is only now.
-import { divide } from '../decimal.js';
+import { divide, QTY_DECIMALS } from '../decimal.js';
 import { clipped, flattened, HOUR, lengthOf, shared } from './spans.js';
 import { workingTime } from './workingHours.js';
 
-const quotient = (dividend, divisor) =>
-  divisor ? divide(String(dividend), String(divisor), 2).toFixed(2) : null;
+const quotient = (dividend, divisor, decimals = 2) =>
+  divisor ? divide(String(dividend), String(divisor), decimals).toFixed(decimals) : null;
 
 export const hoursOf = (time) => quotient(time, HOUR);
 
@@ -87,6 +87,7 @@ function rankedReasons(logs) {
   }));
 }
 
+/** With more decimals than are shown, since a chart adds days up to weeks and months. */
 function hoursPerDay(logs, period) {
   const days = new Map(period.days.map(({ day }) => [day, { planned: 0, unplanned: 0 }]));
   for (const { stopped } of logs) {
@@ -96,10 +97,9 @@ function hoursPerDay(logs, period) {
   return [...days]
     .filter(([, { planned, unplanned }]) => planned || unplanned)
     .map(([day, { planned, unplanned }]) => ({
-      day,
-      hours: hoursOf(planned + unplanned),
-      plannedHours: hoursOf(planned),
-      unplannedHours: hoursOf(unplanned),
+      date: day,
+      plannedHours: quotient(planned, HOUR, QTY_DECIMALS),
+      unplannedHours: quotient(unplanned, HOUR, QTY_DECIMALS),
     }));
 }
 

@@ -13,22 +13,32 @@ export function timeProblem(stop, now) {
 const runsIntoPlanned = (earlier, later) =>
   earlier.kind === 'unplanned' && later.kind === 'planned' && earlier.start < later.start;
 
+// An open stop holds this very instant too, which is why there cannot be two.
+const heldBy = (stop, now) => spanOf(stop, +now + 1);
+
+const clash = (a, b) =>
+  a.start < b.end && b.start < a.end && !runsIntoPlanned(a, b) && !runsIntoPlanned(b, a);
+
+/** The first of a machine's other stops that this one may not overlap, if it does. */
+export const stopInTheWay = (stop, others, now) =>
+  others.find((other) => clash(heldBy(stop, now), heldBy(other, now)));
+
 /**
- * The overlaps among one machine's stops that the log does not allow, as `[earlier, later]`. The later stop of each
- * pair is then set aside unless it is already logged, so that one stop too many is not blamed on those that follow.
+ * Among one machine's stops, the rows of a file that overlap an earlier row or a stop with no `row`, which is in the
+ * log already. Gives `{stop, other}` for each, and the rest fit together.
  */
-export function overlapsAmong(stops, now) {
-  const overlaps = [];
+export function* overlappingRows(stops, now) {
   let unfinished = [];
-  // An open stop holds this very instant too, which is why there cannot be two.
-  const spans = stops.map((stop) => ({ ...spanOf(stop, +now + 1), stop }));
-  for (const span of spans.sort(byStart)) {
+  for (const span of stops.map((stop) => ({ row: 0, ...heldBy(stop, now), stop })).sort(byStart)) {
     unfinished = unfinished.filter(({ end }) => end > span.start);
-    const earlier = unfinished.find((other) => !runsIntoPlanned(other, span));
-    if (earlier) overlaps.push([earlier.stop, span.stop]);
-    if (!earlier || span.version) unfinished.push(span);
+    const clashing = unfinished.filter((other) => other.row !== span.row && clash(other, span));
+    const earlier = clashing.find(({ row }) => row < span.row);
+    if (earlier) yield { stop: span.stop, other: earlier.stop };
+    else {
+      for (const { stop } of clashing) yield { stop, other: span.stop };
+      unfinished = [...unfinished.filter((other) => !clashing.includes(other)), span];
+    }
   }
-  return overlaps;
 }
 
 /** The times that make `stop` cover `wanted` as well, or null if it does already or the two do not meet. */

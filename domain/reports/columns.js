@@ -1,7 +1,7 @@
 // A column is `{key, label, kind?, unit?}`. Its kind says how it is shown, and `unit` names the field with its unit.
 import { capitalized, spelled } from '../words.js';
 
-const FIGURES = ['count', 'qty', 'money', 'price', 'percent'];
+const FIGURES = ['count', 'qty', 'money', 'price', 'percent', 'hours'];
 
 export const isFigure = ({ kind }) => FIGURES.includes(kind);
 

@@ -8,9 +8,9 @@ import { useForm } from 'react-hook-form';
 export function useSchemaForm(schema, defaultValues) {
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
 
-  function showRefusal({ message, code, fields = {} }) {
+  function showRefusal({ message, code, fields = {}, details }) {
     for (const [path, problem] of Object.entries(fields)) if (path) form.setError(path, { message: problem });
-    form.setError('root.refusal', { message, type: code });
+    form.setError('root.refusal', { message, type: code, details });
   }
 
   const submit = (task) =>

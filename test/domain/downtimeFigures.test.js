@@ -145,8 +145,8 @@ test('reasons are ranked by hours with a running share, and hours are split over
     { reason: 'Cleaning', stops: 1, hours: '1.00', sharePct: '33.33', runningSharePct: '100.00' },
   ]);
   assert.deepEqual(days, [
-    { day: '2026-01-05', hours: '2.00', plannedHours: '1.00', unplannedHours: '1.00' },
-    { day: '2026-01-06', hours: '1.00', plannedHours: '0.00', unplannedHours: '1.00' },
+    { date: '2026-01-05', plannedHours: '1.000000', unplannedHours: '1.000000' },
+    { date: '2026-01-06', plannedHours: '0.000000', unplannedHours: '1.000000' },
   ]);
 });
 

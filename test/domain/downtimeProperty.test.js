@@ -80,7 +80,7 @@ function minuteByMinute({ readings, from, to, now, schedules, stops }) {
     Object.fromEntries(Object.entries(counts).map(([key, count]) => [key, ratio(count, 60)]));
   const hours = inHours(minutes);
   return {
-    byDay: inHours(byDay),
+    byDay,
     byReason: inHours(byReason),
     totals: {
       stops: seen.size,
@@ -167,9 +167,11 @@ test('the figures agree with a minute-by-minute count, across time zones and clo
       [{ schedules, stops: spans }],
       periodOf({ from, to, timeZone, now: instantOf(now) }),
     );
-    const hoursBy = (key, rows) => Object.fromEntries(rows.map((row) => [row[key], row.hours]));
+    const minutesOf = (day) => Math.round(60 * day.plannedHours + 60 * day.unplannedHours);
+    const byDay = Object.fromEntries(days.map((day) => [day.date, minutesOf(day)]));
+    const byReason = Object.fromEntries(reasons.map(({ reason, hours }) => [reason, hours]));
     assert.deepEqual(
-      { totals, byDay: hoursBy('day', days), byReason: hoursBy('reason', reasons) },
+      { totals, byDay, byReason },
       minuteByMinute({ readings, from, to, now, schedules, stops }),
     );
   };

@@ -65,9 +65,14 @@ export async function downtimeReport(context, { machineId, from: givenFrom, to: 
   const listed = (await all.execute())
     .map((machine) => ({ ...machine, stops: stopsIn(stopsOf(machine.id), period) }))
     .filter(({ archived, stops }) => !archived || stops.length);
-  const { each, ...summary } = downtimeOf(listed, period);
+  const { each, totals, reasons, days } = downtimeOf(listed, period);
   const rows = listed.map(({ id, name }, index) => ({ machineId: id, machineName: name, ...each[index] }));
-  return { from, to, rows, ...summary };
+  const bars = reasons.map(({ reason, hours, runningSharePct }) => ({
+    label: reason,
+    value: hours,
+    note: `${runningSharePct}% so far`,
+  }));
+  return { from, to, rows, totals, reasons, charts: { reasons: bars, days } };
 }
 
 export async function machineTimeline(context, id, { from = context.today, to = from }) {

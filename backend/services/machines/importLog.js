@@ -3,7 +3,7 @@ import { groupBy } from '../../../domain/collections.js';
 import { formatsFor } from '../../../domain/format.js';
 import { refuseBadCells } from '../../../domain/imports/badCells.js';
 import { downtimesImport } from '../../../domain/imports/downtimes.js';
-import { overlapsAmong, timeProblem } from '../../../domain/machines/log.js';
+import { overlappingRows, timeProblem } from '../../../domain/machines/log.js';
 import { overlapMessage, timesText } from '../../../domain/machines/wording.js';
 import { counted } from '../../../domain/words.js';
 import { isAnyOf, tableOf } from '../../db/sql.js';
@@ -13,7 +13,14 @@ import { REASON_NAME, stopsDuring } from './stopRows.js';
 
 const { columns } = downtimesImport;
 
-const STORED = { machineId: 'uuid', reasonId: 'uuid', start: 'timestamptz', ended: 'timestamptz', kind: 'text', note: 'text' };
+const STORED = {
+  machineId: 'uuid',
+  reasonId: 'uuid',
+  start: 'timestamptz',
+  ended: 'timestamptz',
+  kind: 'text',
+  note: 'text',
+};
 
 function loggedAround(context, stops) {
   const times = stops.flatMap(({ start, end }) => [start, end]).sort();
@@ -32,15 +39,18 @@ function* problemsIn({ company, now }, stops, logged) {
   }
   const format = formatsFor(company);
   for (const ofOneMachine of groupBy([...logged, ...sound], ({ machineId }) => machineId).values()) {
-    for (const [earlier, later] of overlapsAmong(ofOneMachine, now)) {
-      const [{ row }, other, column] = later.row ? [later, earlier, columns.start] : [earlier, later, columns.end];
-      const message = other.row ? `This overlaps row ${other.row}, ${timesText(other, format)}` : overlapMessage(other, format);
-      if (row) yield { row, column, message };
+    for (const { stop, other } of overlappingRows(ofOneMachine, now)) {
+      const column = new Date(stop.start) < new Date(other.start) ? columns.end : columns.start;
+      const message = other.row
+        ? `This overlaps row ${other.row}, ${timesText(other, format)}`
+        : overlapMessage(other, format);
+      yield { row: stop.row, column, message };
     }
   }
 }
 
-const contentOf = ({ machineId, reasonId, start, end, kind }) => JSON.stringify([machineId, reasonId, start, end, kind]);
+const contentOf = ({ machineId, reasonId, start, end, kind }) =>
+  JSON.stringify([machineId, reasonId, start, end, kind]);
 
 async function apply(context, rows) {
   const { db, company, user, now } = context;
@@ -50,7 +60,12 @@ async function apply(context, rows) {
   const foundReasons = await findOrCreate(context, reasons, rows.map(reasonOf));
   const stops = rows.map((row) => {
     const reason = foundReasons.find(reasonOf(row));
-    return { ...row, machineId: foundMachines.find(machineOf(row)).id, reasonId: reason.id, kind: row.kind ?? reason.kind };
+    return {
+      ...row,
+      machineId: foundMachines.find(machineOf(row)).id,
+      reasonId: reason.id,
+      kind: row.kind ?? reason.kind,
+    };
   });
 
   // Stops that the log already holds are passed over, so that a file can be sent again after a lost reply.
@@ -62,7 +77,11 @@ async function apply(context, rows) {
   await sql`
     insert into downtimes (company_id, id, created_by, created_at, machine_id, reason_id, start, "end", kind, note)
     select ${company.id}, gen_random_uuid(), ${user.id}, ${now}, stop.*
-    from ${tableOf('stop', fresh.map((stop) => ({ ...stop, ended: stop.end })), STORED)}`.execute(db);
+    from ${tableOf(
+      'stop',
+      fresh.map((stop) => ({ ...stop, ended: stop.end })),
+      STORED,
+    )}`.execute(db);
   const repeated = stops.length - fresh.length;
   return {
     created: fresh.length,

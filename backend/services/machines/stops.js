@@ -1,7 +1,7 @@
 // Logs, ends, corrects and deletes stops. Writes hold the company's lock, so what is checked here stays true.
 import { randomUUID } from 'node:crypto';
 import { formatsFor } from '../../../domain/format.js';
-import { overlapsAmong, timeProblem } from '../../../domain/machines/log.js';
+import { stopInTheWay, timeProblem } from '../../../domain/machines/log.js';
 import { sentStopSchema, stopSchema } from '../../../domain/machines/schemas.js';
 import { isoOf, spanOf } from '../../../domain/machines/spans.js';
 import { correctedTap, notJustBefore, withCorrectedTaps } from '../../../domain/machines/taps.js';
@@ -44,7 +44,7 @@ async function neighboursOf(context, id, stop) {
 }
 
 function checkFits({ company, now }, stop, neighbours) {
-  const other = neighbours.find((neighbour) => overlapsAmong([neighbour, stop], now).length);
+  const other = stopInTheWay(stop, neighbours, now);
   if (other) throw conflictWith({ stop: other }, 'overlap', overlapMessage(other, formatsFor(company)));
 }
 

@@ -14,6 +14,7 @@ import { useCompany, useFormat, useRole, useToday } from '../../hooks/useCompany
 import { useRead } from '../../hooks/useRead';
 import { useColors } from '../../theme/styles';
 import { COLUMN, SPACE } from '../../theme/tokens';
+import { MachinesDownNotice } from '../production/machines/MachinesDownNotice';
 import { FirstSteps } from './FirstSteps';
 import { QuickActions } from './QuickActions';
 import { Tiles } from './Tiles';
@@ -45,6 +46,7 @@ export function HomeScreen() {
       <ConnectionBar staleSince={read.staleSince} />
       <SafeAreaView edges={['bottom', 'left', 'right']} style={{ flex: 1 }}>
         <Scrolling>
+          <MachinesDownNotice count={read.data?.machinesDown} />
           <FirstSteps />
           {read.data ? <Tiles figures={read.data} /> : <Waiting read={read} />}
           <QuickActions />

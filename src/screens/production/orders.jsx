@@ -3,6 +3,7 @@ import { Card } from '../../components/Card';
 import { DateField, NumberField, TextField } from '../../components/form/Fields';
 import { ReferenceField, WarehouseField } from '../../components/form/ReferenceField';
 import { useSetValues, useValue } from '../../components/form/scope';
+import { OrderStops } from './machines/OrderStops';
 import { OrderMaterials } from './OrderMaterials';
 import { ORDER_STEPS } from './orderSteps';
 
@@ -51,7 +52,12 @@ export const productionOrders = {
     ['Shortage overridden by', order.overriddenByEmail],
     ['Note', order.note],
   ],
-  Extras: ({ document }) => <OrderMaterials order={document} />,
+  Extras: ({ document }) => (
+    <>
+      <OrderMaterials order={document} />
+      <OrderStops order={document} />
+    </>
+  ),
   actions: ORDER_STEPS,
   Fields: OrderFields,
 };

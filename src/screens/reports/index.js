@@ -1,8 +1,9 @@
+import { downtime } from '../../../domain/reports/downtime';
 import { payablesReport, purchasingReport } from '../../../domain/reports/purchasing';
 import { inventoryValue } from '../../../domain/reports/stock';
 import { ReportScreen } from './ReportScreen';
 
-const REPORTS = [inventoryValue, purchasingReport, payablesReport];
+const REPORTS = [inventoryValue, purchasingReport, payablesReport, downtime];
 
 export const reports = {
   title: 'Reports',

@@ -19,7 +19,8 @@ function screensOf(description, Layout, View) {
   ];
 }
 
-export const masterScreens = (description) => screensOf(description, MasterForm, RecordFormScreen);
+export const masterScreens = (description) =>
+  screensOf(description, description.Form ?? MasterForm, RecordFormScreen);
 
 export const statusChips = (statuses, more = []) => ({
   param: 'status',
