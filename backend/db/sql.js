@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-const snakeCase = (name) => name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+export const snakeCase = (name) => name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 
 // Values of these types need no quoting, which is most of the cost of sending a long array.
 const BARE_TYPES = ['uuid', 'numeric', 'bigint', 'int', 'date'];

@@ -2,6 +2,12 @@ import { readingsOf } from '../figures.js';
 
 const LONGEST_FIGURE = 60;
 
+// A spreadsheet saves 1408 as 1.41E+03 if that is how it shows it.
+const notANumber = (text) =>
+  /\de[-+]?\d{1,3}$/i.test(text)
+    ? 'Write this number in full, since an exponent may hide rounding'
+    : 'Enter a number';
+
 const readingsIn = ({ text }) =>
   text.length > LONGEST_FIGURE ? {} : readingsOf(text.replace(/^([-−]?)\p{Sc} ?| ?\p{Sc}$/u, '$1'));
 
@@ -18,7 +24,7 @@ export function readFigureCells(cells, { pointIsUsual }) {
 
   return readings.map(({ point, comma }, index) => {
     const { text } = cells[index];
-    if (!point && !comma) return { problem: 'Enter a number' };
+    if (!point && !comma) return { problem: notANumber(text) };
     if (!point || !comma || point === comma) return { value: point ?? comma };
     if (showsPoint !== showsComma) return { value: showsPoint ? point : comma };
     if (pointIsUsual && !showsComma && text.includes('.')) return { value: point };

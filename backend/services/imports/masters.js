@@ -2,8 +2,11 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { indexBy } from '../../../domain/collections.js';
+import { ENTITIES } from '../../../domain/references.js';
+import { forbidden } from '../../../domain/refusal.js';
 import { folded } from '../../../domain/search.js';
-import { rowsOf, tableOf } from '../../db/sql.js';
+import { counted, listed } from '../../../domain/words.js';
+import { rowsOf, snakeCase, tableOf } from '../../db/sql.js';
 import { lookupColumns, recordOf, sortKeyOf } from '../masters/rows.js';
 import { relink } from '../records/links.js';
 import { tableFor } from '../records/tables.js';
@@ -58,29 +61,27 @@ export async function saveAll(context, master, changes) {
   await relink(context, master.entity, changes);
 }
 
+function checkMayCreate({ can }, { entity }, names) {
+  if (!names.length || can(`write:${entity}`)) return;
+  const what = counted(names.length, `new ${ENTITIES[entity].noun}`);
+  throw forbidden(`The file has ${what}: ${listed(names)}. Ask an owner or an admin to add what is new.`);
+}
+
 /**
  * Like `findNamed`, but creates the records that are new, skipping blank names. Gives `{find, created, names}`,
  * where `names` are those of the created records. `complete` adds what the master's `prepare` would.
  */
 export async function findOrCreate(context, master, wanted, complete = (record) => record) {
-  const named = distinct(
-    master,
-    wanted.filter((record) => record[master.namedBy]),
-  );
+  const nameOf = (record) => record[master.namedBy];
+  const named = distinct(master, wanted.filter(nameOf));
   const findExisting = await findNamed(context, master, named);
   const created = named
     .filter((record) => !findExisting(record))
     .map((record) => ({ ...complete(master.schema.parse(record)), id: randomUUID() }));
-  await saveAll(
-    context,
-    master,
-    created.map((after) => ({ id: after.id, after })),
-  );
+  const names = created.map(nameOf);
+  checkMayCreate(context, master, names);
+  const changes = created.map((after) => ({ id: after.id, after }));
+  await saveAll(context, master, changes);
   const findCreated = lookupOf(master, created);
-  return {
-    find: (record) => findExisting(record) ?? findCreated(record),
-    created,
-    names: created.map((record) => record[master.namedBy]),
-  };
+  return { find: (record) => findExisting(record) ?? findCreated(record), created, names };
 }
-const snakeCase = (name) => name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);

@@ -62,6 +62,15 @@ async function fixedFieldProblems(context, changes) {
     });
 }
 
+const strandedUnitProblems = (changes) =>
+  changes
+    .filter(({ before, after }) => before?.conversions.length && before.baseUnitId !== after.baseUnitId)
+    .map(({ row }) => ({
+      row,
+      column: columns.unit,
+      message: 'Its other units are measured in its base unit. Change them together on the product’s form.',
+    }));
+
 /** A barcode may move between products of the file, but not be taken from one that keeps it. */
 async function barcodeProblems(context, changes) {
   const moved = changes.filter(({ before, after }) => after.barcode !== (before?.barcode ?? null));
@@ -101,6 +110,7 @@ async function apply(context, rows) {
     ...repeats(rows, 'code', folded),
     ...repeats(rows, 'barcode'),
     ...(await fixedFieldProblems(context, changes)),
+    ...strandedUnitProblems(changes),
     ...(await barcodeProblems(context, changes)),
   ]);
   await saveAll(context, products, changes);

@@ -31,6 +31,7 @@ export function FirstSteps() {
             ? step('Warehouse added', 'check-circle', 'warehouses')
             : step('Add a warehouse', 'warehouse', 'warehouses/form')}
           {step('Add a product', 'package-variant-closed', 'products/form')}
+          {step('Import from a spreadsheet', 'file-import-outline', 'import')}
         </Stack>
       )}
     </Card>

@@ -1,4 +1,5 @@
 import { masterScreens } from '../shared/describe';
+import { ImportScreen } from './import/ImportScreen';
 import { priceLists } from './priceLists';
 import { products } from './products';
 import { categories, shelves, units, warehouses } from './simpleLists';
@@ -6,5 +7,8 @@ import { categories, shelves, units, warehouses } from './simpleLists';
 export const master = {
   title: 'Master',
   icon: 'database-outline',
-  screens: [products, units, categories, priceLists, warehouses, shelves].flatMap(masterScreens),
+  screens: [
+    ...[products, units, categories, priceLists, warehouses, shelves].flatMap(masterScreens),
+    { name: 'import', component: ImportScreen, menu: { title: 'Import', icon: 'file-import-outline' } },
+  ],
 };

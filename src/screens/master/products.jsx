@@ -1,4 +1,5 @@
 import { typedDecimal } from '../../../domain/fields';
+import { productsImport } from '../../../domain/imports/products';
 import { productSchema } from '../../../domain/masters/catalog';
 import { Card } from '../../components/Card';
 import { NumberField, SegmentsField, SwitchField, TextField } from '../../components/form/Fields';
@@ -6,6 +7,7 @@ import { LineEditor } from '../../components/form/LineEditor';
 import { ReferenceField } from '../../components/form/ReferenceField';
 import { useValue } from '../../components/form/scope';
 import { dotted } from '../../components/list/RecordCard';
+import { importAction } from './import/importAction';
 
 const TYPES = [
   { value: 'goods', label: 'Goods' },
@@ -81,6 +83,7 @@ export const products = {
   icon: 'package-variant-closed',
   emptyText: 'Add the goods you stock and the services you buy.',
   schema: productSchema,
+  listActions: importAction(productsImport),
   blank: () => ({ type: 'goods', conversions: [] }),
   chips: { param: 'type', options: [{ label: 'All' }, ...TYPES] },
   cardOf: (product, format) => ({

@@ -1,5 +1,6 @@
 import { adjustment } from '../../../domain/documents/adjustment';
 import { typedDecimal } from '../../../domain/fields';
+import { openingStockImport } from '../../../domain/imports/openingStock';
 import { Card } from '../../components/Card';
 import { Segments } from '../../components/Chips';
 import { DateField, SegmentsField, TextField } from '../../components/form/Fields';
@@ -13,6 +14,7 @@ import {
 } from '../../components/form/LineFields';
 import { WarehouseField } from '../../components/form/ReferenceField';
 import { useField, useFormValue } from '../../components/form/scope';
+import { importAction } from '../master/import/importAction';
 
 const KINDS = { adjust: 'Adjustment', opening: 'Opening stock', count: 'Stock count' };
 
@@ -66,6 +68,7 @@ export const adjustments = {
   title: 'Adjustments',
   icon: 'plus-minus-variant',
   emptyText: 'Enter your opening stock here, and later correct it for damage or loss.',
+  listActions: importAction(openingStockImport),
   blank: (today) => ({ date: today, kind: 'adjust', lines: [] }),
   formTitle: ({ kind }) => (kind === 'opening' ? KINDS.opening : null),
   subjectOf: (document) => document.reason ?? KINDS[document.kind],

@@ -26,6 +26,10 @@ function cellOf(written) {
   return text ? { text } : undefined;
 }
 
+/** People type `a, "b, c"`, and the parser sees a quoted cell only straight after the delimiter. */
+const withoutSpacesBeforeQuotes = (text, delimiter) =>
+  text.replace(new RegExp(`(^|[${delimiter}]) *((?:"[^"]*"){1,1000})`, 'gm'), '$1$2');
+
 function rowsIn(text, delimiter, mostRows) {
   const [rows, allowance] = [[], newAllowance()];
   let row = 0;
@@ -37,14 +41,15 @@ function rowsIn(text, delimiter, mostRows) {
     if (rows.length === mostRows) parser.abort();
   }
   // Fast mode would split the whole file before the first row could be counted.
-  Papa.parse(text, { delimiter, newline: '\n', fastMode: false, step });
+  Papa.parse(withoutSpacesBeforeQuotes(text, delimiter), { delimiter, newline: '\n', fastMode: false, step });
   return rows;
 }
 
 /** Rows that would otherwise lose or shift their cells in silence. */
 function* brokenRows([header, ...rows], delimiter) {
+  const allEndInDelimiter = rows.every(({ cells }) => cells.length > header.cells.length);
   for (const { row, cells, badlyQuoted } of rows) {
-    const width = cells.findLastIndex(Boolean) + 1;
+    const width = allEndInDelimiter ? cells.findLastIndex(Boolean) + 1 : cells.length;
     const bad = (message) => ({ row, column: { title: `column ${width}` }, message });
     if (badlyQuoted) yield bad('A quotation mark in this row is not closed. Write "" for one inside a cell.');
     else if (width > header.cells.length)
