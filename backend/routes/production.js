@@ -1,9 +1,12 @@
+import { productionReport } from '../../domain/reports/production.js';
 import { requireDocument } from '../services/documents/rows.js';
 import { productionOrders } from '../services/production/orders.js';
 import { recipes } from '../services/production/recipes.js';
+import { readProduction } from '../services/production/report.js';
 import { requirementsOf } from '../services/production/requirements.js';
 import { documentRoutes } from './shared/documentRoutes.js';
 import { masterRoutes } from './shared/masterRoutes.js';
+import { reportRoute } from './shared/reportRoute.js';
 
 export const productionRoutes = [
   ...masterRoutes(recipes),
@@ -17,4 +20,5 @@ export const productionRoutes = [
       items: await requirementsOf(context, await requireDocument(context, 'production-orders', id)),
     }),
   },
+  reportRoute(productionReport, readProduction),
 ];

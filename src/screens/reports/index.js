@@ -1,9 +1,19 @@
+import { canvassingReport, shipmentsReport } from '../../../domain/reports/logistics';
+import { productionReport } from '../../../domain/reports/production';
 import { downtime } from '../../../domain/reports/downtime';
 import { payablesReport, purchasingReport } from '../../../domain/reports/purchasing';
 import { inventoryValue } from '../../../domain/reports/stock';
 import { ReportScreen } from './ReportScreen';
 
-const REPORTS = [inventoryValue, purchasingReport, payablesReport, downtime];
+const REPORTS = [
+  inventoryValue,
+  purchasingReport,
+  payablesReport,
+  downtime,
+  productionReport,
+  shipmentsReport,
+  canvassingReport,
+];
 
 export const reports = {
   title: 'Reports',

@@ -1,0 +1,42 @@
+// For reports that add up finished documents by product, with a chart by day.
+import { sql } from 'kysely';
+import { amountsAsText, qtyText } from '../../../domain/decimal.js';
+import { filtered } from '../../db/paging.js';
+import { rowsOf } from '../../db/sql.js';
+import { STANDS } from '../documents/list.js';
+import { fromCompany } from '../records/tables.js';
+
+/** The standing documents whose last step, dated by `dayField` in their results, fell in the period. Selects `day`. */
+export function finishedDocuments(context, entity, dayField, { from, to, ...header }) {
+  const day = sql`results ->> ${sql.lit(dayField)}`;
+  return filtered(fromCompany(context, 'documents').where(STANDS).where(day, 'is not', null), [
+    ['entity', '=', entity],
+    [day, '>=', from],
+    [day, '<=', to],
+    ...Object.entries(header).map(([field, id]) => [sql`details ->> ${sql.lit(field)}`, '=', id]),
+  ]).select(day.as('day'));
+}
+
+/** Adds up the named columns of `facts`, a query that also has `product_id` and `day`. Gives `{rows, days, totals}`. */
+export async function sumByProductAndDay({ db, company }, facts, { quantities, amounts }) {
+  const sums = [...quantities, ...amounts].map((key) =>
+    sql`coalesce(sum(${sql.ref(key)}::numeric), 0)`.as(key),
+  );
+  const groups = await rowsOf(
+    db,
+    sql`
+      select * from (
+        select product_id::uuid, day as date, ${sql.join(sums)} from (${facts}) facts
+        group by grouping sets (product_id, day, ())) sums
+      order by (select sort_key from products where company_id = ${company.id} and id = sums.product_id)`,
+  );
+  const shown = groups.map((group) => ({
+    ...amountsAsText(group, amounts, company.currencyDecimals),
+    ...Object.fromEntries(quantities.map((key) => [key, qtyText(group[key])])),
+  }));
+  return {
+    rows: shown.filter((group) => group.productId).map(({ date, ...row }) => row),
+    days: shown.filter((group) => group.date),
+    totals: shown.find((group) => !group.productId && !group.date),
+  };
+}
