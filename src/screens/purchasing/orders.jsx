@@ -3,6 +3,7 @@ import { OPEN_ORDER_STATUSES, orderTotal, purchaseOrder } from '../../../domain/
 import { typedDecimal } from '../../../domain/fields';
 import { Card } from '../../components/Card';
 import { DateField, NumberField, TextField } from '../../components/form/Fields';
+import { FillPrices } from '../../components/form/FillPrices';
 import { LineEditor } from '../../components/form/LineEditor';
 import { ADD_ANY_PRODUCT, PriceField, productSummary, QuantityField } from '../../components/form/LineFields';
 import { ReferenceField, WarehouseField } from '../../components/form/ReferenceField';
@@ -10,6 +11,7 @@ import { useValue } from '../../components/form/scope';
 import { dotted, RecordCard } from '../../components/list/RecordCard';
 import { useCompany, useFormat } from '../../hooks/useCompany';
 import { statusChips } from '../shared/describe';
+import { OrderRequests } from './OrderRequests';
 
 const isOpen = (order) => OPEN_ORDER_STATUSES.includes(order?.status);
 
@@ -46,11 +48,17 @@ export const purchaseOrders = {
   icon: 'cart-outline',
   emptyText: 'Order from a supplier, then receive the goods against the order.',
   chips: statusChips(purchaseOrder.statuses, [{ value: OPEN_ORDER_STATUSES.join(), label: 'Open' }]),
+  blank: (today) => ({ date: today, requestIds: [], requestNumbers: [], lines: [] }),
   subjectOf: (order) => order.supplierName,
-  factsOf: (order, format) => [
+  factsOf: (order, format, opener) => [
     ['Warehouse', order.warehouseName],
     ['Total', order.total && format.money(order.total)],
     ['Note', order.note],
+    ...order.requestIds.map((id, index) => [
+      'Request',
+      order.requestNumbers[index],
+      opener('purchase-requests', id),
+    ]),
   ],
   lineSummary,
   followUps: (order) => [
@@ -77,12 +85,14 @@ export const purchaseOrders = {
         <WarehouseField />
         <DateField name="date" label="Date" required />
         <TextField name="note" label="Note" />
+        <OrderRequests />
       </Card>
       <LineEditor add={ADD_ANY_PRODUCT} summaryOf={lineSummary}>
         <QuantityField />
         <PriceField required />
         <NumberField name="taxPct" label="Tax" suffix="%" placeholder="0" />
       </LineEditor>
+      <FillPrices />
       <OrderTotal />
     </>
   ),

@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { isPositive } from '../../../domain/decimal';
 import { goodsReceipt } from '../../../domain/documents/goodsReceipt';
 import { OPEN_ORDER_STATUSES } from '../../../domain/documents/purchaseOrder';
@@ -7,15 +6,14 @@ import { DateField, TextField } from '../../components/form/Fields';
 import { LineEditor } from '../../components/form/LineEditor';
 import { PriceField, productSummary, QuantityField, ShelfField } from '../../components/form/LineFields';
 import { ReferenceField } from '../../components/form/ReferenceField';
-import { useSetValues, useValue } from '../../components/form/scope';
+import { useValue } from '../../components/form/scope';
+import { useFilledFrom } from '../../components/form/useFilledFrom';
 import { dotted } from '../../components/list/RecordCard';
 import { Waiting } from '../../components/States';
 import { useCan, useFormat } from '../../hooks/useCompany';
-import { useRead } from '../../hooks/useRead';
 
 /** A receipt for everything that is still outstanding on an order. */
-const receiptFor = ({ id, number, warehouseId, warehouseName, supplierName, lines }) => ({
-  filledFrom: id,
+const receiptFor = ({ number, warehouseId, warehouseName, supplierName, lines }) => ({
   poNumber: number,
   warehouseId,
   warehouseName,
@@ -51,15 +49,12 @@ function ReceiptLine({ order }) {
 }
 
 function ReceiptFields({ record }) {
-  const poId = useValue('poId');
-  const isFilled = (useValue('filledFrom') ?? record?.poId) === poId;
-  const read = useRead(poId && `/purchase-orders/${poId}`);
-  const order = read.data;
-  const setValues = useSetValues();
-  useEffect(() => {
-    if (!isFilled && order && read.isSettled) setValues(receiptFor(order));
+  const read = useFilledFrom('poId', {
+    pathOf: (id) => `/purchase-orders/${id}`,
+    valuesFrom: receiptFor,
+    record,
   });
-
+  const order = !read.isWaiting && read.data;
   return (
     <>
       <Card title="Details">
@@ -73,15 +68,14 @@ function ReceiptFields({ record }) {
         <DateField name="date" label="Date" required />
         <TextField name="note" label="Note" />
       </Card>
-      {order && isFilled ? (
+      {read.isWaiting && <Waiting read={read} />}
+      {order && (
         <LineEditor
           summaryOf={productSummary}
           hint="Tap a line to change it, or to remove one that has not arrived."
         >
           <ReceiptLine order={order} />
         </LineEditor>
-      ) : (
-        Boolean(poId) && <Waiting read={read} />
       )}
     </>
   );
@@ -95,7 +89,7 @@ export const goodsReceipts = {
   subjectOf: (receipt) => receipt.supplierName,
   factsOf: (receipt, format, opener) => [
     ['Order', receipt.poNumber, opener('purchase-orders', receipt.poId)],
-    ['Invoice', receipt.total && format.money(receipt.total)],
+    ['Invoice', receipt.total && format.money(receipt.total), opener('supplier-invoices', receipt.invoiceId)],
     ['Due', receipt.dueDate && format.date(receipt.dueDate)],
     ['Warehouse', receipt.warehouseName],
     ['Note', receipt.note],
@@ -104,6 +98,15 @@ export const goodsReceipts = {
     ...productSummary(line, format),
     note: line.amount && format.money(line.amount),
   }),
+  followUps: ({ id, status, lines }) => [
+    status === 'posted' &&
+      lines.some((line) => !line.isService) && {
+        label: 'Return goods',
+        minor: true,
+        entity: 'purchase-returns',
+        params: { receiptId: id },
+      },
+  ],
   actions: {
     post: {
       explain: (receipt) =>
