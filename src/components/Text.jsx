@@ -12,6 +12,8 @@ export function Text({ size = 16, tone = 'text', bold, figure, center, grow, sty
     color: useColors()[tone],
     textAlign: center ? 'center' : figure ? 'right' : undefined,
     flex: grow ? 1 : undefined,
+    // On the web, one long word would otherwise push past the edge of its row.
+    minWidth: grow ? 0 : undefined,
   };
   return <NativeText {...props} style={[bold ? BOLD : REGULAR, figure && TABULAR, look, style]} />;
 }
