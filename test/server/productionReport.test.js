@@ -33,5 +33,5 @@ test('the production report adds up to what the journal took through work in pro
 
   assert.equal((await report(`to=${bakery.day(-1)}`)).totals.cost, '3.33');
   assert.equal((await report(`machineId=${oven.id}`)).totals.cost, '1.67');
-  assert.match(await report('format=csv'), /Bread,Bread,3,40,30,75,0.166667,5.00,1.67,pc/);
+  assert.match(await report('format=csv'), /Bread,Bread,3,40,30,75,0.166667,1.67,5.00,pc/);
 });

@@ -1,6 +1,6 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
-import { FormProvider, useWatch } from 'react-hook-form';
+import { FormProvider, useFormState, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { ENTITIES } from '../../../domain/references';
 import { capitalized } from '../../../domain/words';
@@ -52,7 +52,8 @@ function Preview({ type, document, action, schema, onRefused }) {
     if (error?.status) report(error);
   }, [error]);
 
-  if (error) return <Notice tone="danger">{error.message}</Notice>;
+  const saidByButton = useFormState().errors.root?.refusal?.message;
+  if (error) return error.message !== saidByButton && <Notice tone="danger">{error.message}</Notice>;
   return isLoading ? <Loading /> : data && input ? <Effects effects={data} /> : null;
 }
 

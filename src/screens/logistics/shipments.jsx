@@ -41,11 +41,13 @@ function Cargo({ document: shipment }) {
           )}
         />
       </Card>
-      <PdfButton
-        icon="share-variant-outline"
-        name={shipment.number ?? `shipment-${shipment.date}`}
-        page={() => shipmentPage(shipment, format)}
-      />
+      {!shipment.unsentStatus && (
+        <PdfButton
+          icon="share-variant-outline"
+          name={shipment.number ?? `shipment-${shipment.date}`}
+          page={() => shipmentPage(shipment, format)}
+        />
+      )}
     </>
   );
 }

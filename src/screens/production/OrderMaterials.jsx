@@ -13,18 +13,23 @@ import { useRead } from '../../hooks/useRead';
 
 const COLUMNS = { needed: 'Needed', available: 'Available', shortage: 'Shortage' };
 
-const isShort = (item) => isPositive(item.shortage);
+// A long figure widens its column, or takes a row of its own, rather than break in two.
+const COLUMN = { flexGrow: 1, minWidth: '25%' };
+
+export const isShort = (item) => isPositive(item.shortage);
+
+export const useRequirements = (order) => useRead(`/production-orders/${order.id}/requirements`);
 
 function Requirement({ item }) {
   const format = useFormat();
   return (
     <ListRow title={item.productName}>
-      <Row align="flex-start">
+      <Row wrap align="flex-start">
         {Object.entries(COLUMNS).map(([key, label]) => {
           const figure = format.qty(item[key], item.productUnit);
           const isAlarming = key === 'shortage' && isShort(item);
           return (
-            <Stack key={key} grow accessible accessibilityLabel={`${label}: ${figure}`}>
+            <Stack key={key} style={COLUMN} accessible accessibilityLabel={`${label}: ${figure}`}>
               <Text size={12} tone="muted" figure>
                 {label}
               </Text>
@@ -40,7 +45,7 @@ function Requirement({ item }) {
 }
 
 function Requirements({ order }) {
-  const read = useRead(`/production-orders/${order.id}/requirements`);
+  const read = useRequirements(order);
   const items = read.data?.items ?? [];
   const short = items.filter(isShort);
   const consequence = order.status === 'in_progress' ? 'be completed as planned' : 'start';
@@ -83,6 +88,8 @@ function Consumption({ order }) {
 
 /** What an order still needs or, once it is completed, what it used. */
 export function OrderMaterials({ order }) {
+  if (order.unsentStatus)
+    return <Notice>The material requirements show once this draft has been sent.</Notice>;
   if (UNFINISHED_STATUSES.includes(order.status)) return <Requirements order={order} />;
   return order.consumed?.length > 0 && <Consumption order={order} />;
 }

@@ -5,15 +5,20 @@ import { LineEditor } from '../../components/form/LineEditor';
 import { ADD_GOODS, productSummary } from '../../components/form/LineFields';
 import { useValue } from '../../components/form/scope';
 import { useCan } from '../../hooks/useCompany';
+import { isShort, useRequirements } from './OrderMaterials';
 
-const StartFields = () =>
-  useCan()('manage') && (
+function StartFields({ document: order }) {
+  const mayOverride = useCan()('manage');
+  const hasShortage = useRequirements(order).data?.items.some(isShort);
+  if (!mayOverride || !hasShortage) return null;
+  return (
     <SwitchField
       name="override"
       label="Start even with a shortage"
       hint="The order records that you allowed it"
     />
   );
+}
 
 function plannedComponents(order) {
   const lines = indexBy(order.components, (line) => line.productId);
