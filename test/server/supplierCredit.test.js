@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { sum } from '../../domain/decimal.js';
 import { Buyer } from '../support/buyer.js';
 import { startServer } from '../support/server.js';
 
@@ -130,6 +131,9 @@ test('after any receipts, returns, payments and reversals, credit lies where the
       sawCredit ||= invoices.some(({ credited }) => credited !== '0');
     }
     assert.ok(sawCredit);
+    const { totals } = await company.get('/reports/payables');
+    assert.equal(totals.notYetDue, sum(await company.openBalances()).toString());
+    assert.equal(BigInt(totals.balance), -BigInt(await company.balanceOf('payable')));
     await company.assertReconciled();
   }
 });

@@ -3,10 +3,10 @@
 import { sql } from 'kysely';
 import { isZero, ZERO } from '../../../domain/decimal.js';
 import { allocate } from '../../../domain/purchasing/invoices.js';
-import { isAnyOf, rowsOf } from '../../db/sql.js';
+import { companyKey, isAnyOf, rowsOf } from '../../db/sql.js';
 
 const invoicesOf = (company, supplierId) =>
-  sql`supplier_invoices where company_id = ${company.id} and supplier_id = ${supplierId}`;
+  sql`supplier_invoices where company_id = ${companyKey(company)} and supplier_id = ${supplierId}`;
 
 /** Shares an amount out over a supplier's open invoices, reading no more of them than it takes. */
 export async function allocateOldestFirst({ db, company }, supplierId, amount) {
@@ -35,7 +35,7 @@ export function adding(column, allocations) {
 }
 
 const updateOf = (company, { ids, assignment }) =>
-  sql`update supplier_invoices set ${assignment} where company_id = ${company.id} and ${isAnyOf('id', ids)}`;
+  sql`update supplier_invoices set ${assignment} where company_id = ${companyKey(company)} and ${isAnyOf('id', ids)}`;
 
 /** Takes credit off the newest invoices while more is in use than exists, or an older invoice has need of it. */
 async function gatherCredit({ db, company }, supplierId, { freed, opened }) {
@@ -45,7 +45,7 @@ async function gatherCredit({ db, company }, supplierId, { freed, opened }) {
     sql`
       with recursive spare as (
         select coalesce(sum(amount), 0) as amount from supplier_credits
-        where company_id = ${company.id} and supplier_id = ${supplierId}
+        where company_id = ${companyKey(company)} and supplier_id = ${supplierId}
       ), walk(id, date, seq, free) as (
         select null::uuid, 'infinity'::date, 0::bigint, amount + ${freed.toString()} from spare
         union all
@@ -56,7 +56,7 @@ async function gatherCredit({ db, company }, supplierId, { freed, opened }) {
           and (next.date, next.seq) > (select date, seq from ${invoices} and balance > 0 order by date, seq limit 1)
       ), released as (
         update supplier_invoices set credited = 0
-        where company_id = ${company.id} and id = any(array(select id from walk))
+        where company_id = ${companyKey(company)} and id = any(array(select id from walk))
       )
       select (select amount from spare) as spare, max(free) as free from walk`,
   );
@@ -85,7 +85,7 @@ export async function changeInvoices(context, supplierId, { ids, assignment }) {
       select sum(balance) as opened, sum(excess) + (
         -- The statement's own update is not visible here, so these are the rows as they were.
         select sum(credited - excess) from supplier_invoices
-        where company_id = ${company.id} and ${isAnyOf('id', ids)}) as freed
+        where company_id = ${companyKey(company)} and ${isAnyOf('id', ids)}) as freed
       from changed`,
   );
   await settleCredit(context, supplierId, effect);

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { amountsAsText } from '../../../domain/decimal.js';
 import { invoiceStatus } from '../../../domain/purchasing/invoices.js';
 import { filtered, pageOf } from '../../db/paging.js';
-import { rowsOf } from '../../db/sql.js';
+import { companyKey, rowsOf } from '../../db/sql.js';
 import { STANDS } from '../documents/list.js';
 import { blockedBy } from '../ledger/reversal.js';
 import { matchesWords } from '../masters/rows.js';
@@ -15,14 +15,14 @@ import { changeInvoices, settleCredit } from './credit.js';
  * that is spare or, if back-dated, that has gone to a later invoice.
  */
 export async function raiseInvoice(context, receipt, amount) {
-  const ofSupplier = sql`company_id = ${context.company.id} and supplier_id = ${receipt.supplierId}`;
+  const ofSupplier = sql`company_id = ${companyKey(context.company)} and supplier_id = ${receipt.supplierId}`;
   const [invoice] = await rowsOf(
     context.db,
     sql`
       insert into supplier_invoices (company_id, supplier_id, id, receipt_id, number, date, due_date, amount)
       select company_id, id, ${randomUUID()}, ${receipt.id}, ${receipt.number}, ${receipt.date},
         ${receipt.date}::date + payment_term_days, ${amount.toString()}
-      from suppliers where company_id = ${context.company.id} and id = ${receipt.supplierId}
+      from suppliers where company_id = ${companyKey(context.company)} and id = ${receipt.supplierId}
       returning id, due_date, exists (select from supplier_credits where ${ofSupplier} and amount > 0)
         or ${receipt.date} < (select max(date) from supplier_invoices where ${ofSupplier} and credited > 0)
         as claims_credit`,
@@ -35,7 +35,7 @@ export async function raiseInvoice(context, receipt, amount) {
 export const standingOn = (context, receipt, entities) =>
   fromCompany(context, 'documents')
     .where(
-      sql`id = any(array(select owner_id from record_links where company_id = ${context.company.id}
+      sql`id = any(array(select owner_id from record_links where company_id = ${companyKey(context.company)}
         and target_id in (${receipt.id}, ${receipt.invoiceId}) and owner_entity = any(${entities})))`,
     )
     .where('postedAt', 'is not', null)
@@ -64,10 +64,10 @@ const hasStatus = (status, today) =>
   })[status];
 
 const matchesSearch = ({ company }, q) => sql`(strpos(lower(number), lower(${q})) > 0 or supplier_id in (
-  select id from suppliers where company_id = ${company.id} and ${matchesWords('searchText', q)}))`;
+  select id from suppliers where company_id = ${companyKey(company)} and ${matchesWords('searchText', q)}))`;
 
 const receivedInto = ({ company }, warehouseId) => sql`receipt_id in (select owner_id from record_links
-  where company_id = ${company.id} and target_id = ${warehouseId} and owner_entity = 'goods-receipts')`;
+  where company_id = ${companyKey(company)} and target_id = ${warehouseId} and owner_entity = 'goods-receipts')`;
 
 export const matchingInvoices = (context, query) =>
   filtered(fromCompany(context, 'supplierInvoices').selectAll(), [

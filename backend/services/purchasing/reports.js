@@ -2,7 +2,7 @@
 import { sql } from 'kysely';
 import { amountsAsText, amountText, isPositive, sum } from '../../../domain/decimal.js';
 import { filtered } from '../../db/paging.js';
-import { rowsOf } from '../../db/sql.js';
+import { companyKey, rowsOf } from '../../db/sql.js';
 import { withNames } from '../records/names.js';
 import { fromCompany } from '../records/tables.js';
 import { matchingInvoices } from './invoices.js';
@@ -66,7 +66,7 @@ const reducedAfter = ({ company }, day) => sql`
     when 'goods-receipts' then -part.total when 'purchase-returns' then part.total else part.amount end as amount
   from documents, jsonb_to_recordset(coalesce(${FIELDS} -> 'allocations', jsonb_build_array(${FIELDS})))
     as part("invoiceId" uuid, amount numeric, total numeric)
-  where company_id = ${company.id} and entity in ('goods-receipts', 'purchase-returns', 'supplier-payments')
+  where company_id = ${companyKey(company)} and entity in ('goods-receipts', 'purchase-returns', 'supplier-payments')
     and status = 'posted' and date > ${day}`;
 
 /** Winds the invoices back to the day, and lets the credit that there was then settle the oldest of them. */
@@ -75,13 +75,14 @@ export async function readPayables(context, { to, asOf = to ?? context.today, su
   const balances = await rowsOf(
     context.db,
     sql`
-      with unsettled as (
+      with later as (${reducedAfter(context, asOf)}), unsettled as (
         select max(supplier_id) as supplier_id, max(date) as date, max(seq) as seq, max(due_date) as due_date,
           greatest(sum(amount), 0) as owed, least(sum(amount), 0) as credit
         from (
           select id, case when void then 0 else amount - paid - returned end as amount,
             supplier_id::text, date, seq, due_date from ${invoices} i
-          union all select *, null, null, null, null from (${reducedAfter(context, asOf)}) later) parts
+          where amount <> paid + returned or id in (select id from later)
+          union all select *, null, null, null, null from later) parts
         group by id having sum(amount) <> 0 and count(seq) > 0
       ), credited as (
         select *, least(owed, greatest(0, sum(owed) over (partition by supplier_id order by date, seq)

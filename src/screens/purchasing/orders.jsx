@@ -17,13 +17,15 @@ const isOpen = (order) => OPEN_ORDER_STATUSES.includes(order?.status);
 
 function lineSummary(line, format, order) {
   const taxPct = typedDecimal(line.taxPct) ?? '0';
+  const tax = isPositive(taxPct) ? ` + ${format.qty(taxPct)}%` : '';
+  const price = typedDecimal(line.price);
   return {
     ...productSummary(line, format),
     subtitle: dotted(
       line.productCode,
       isOpen(order) && `${format.qty(line.outstandingQty, line.unitCode)} outstanding`,
     ),
-    note: `at ${format.price(typedDecimal(line.price))}${isPositive(taxPct) ? ` + ${format.qty(taxPct)}%` : ''}`,
+    note: price ? `at ${format.price(price)}${tax}` : 'No price yet',
   };
 }
 
