@@ -30,7 +30,7 @@ export const up = (db) =>
 
     create function rename_recipes() returns trigger language plpgsql as $$
       begin
-        update recipes set name = new.name where company_id = new.company_id and product_id = new.id;
+        update recipes set version = version + 1 where company_id = new.company_id and product_id = new.id;
         return null;
       end
     $$;

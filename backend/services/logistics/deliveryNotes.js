@@ -28,5 +28,7 @@ export const deliveryNotes = {
   },
   searchedBy: ['customerName', 'destination'],
   prepare: prepareStockLines,
+  // Lets a phone with no signal apply the filter to its own copy of the list.
+  present: (_context, notes) => notes.map((note) => ({ ...note, unplanned: !note.shipmentId })),
   actions: { post: deliver, reverse: leaveShipment },
 };

@@ -14,7 +14,7 @@ import { useOpener } from '../../hooks/useOpener';
 import { NotesField, noteSummary } from './NotesField';
 import { shipmentFacts, shipmentPage } from './shipmentPage';
 
-const Warnings = ({ shipment: { warnings = [] } }) =>
+const Warnings = ({ shipment: { warnings } }) =>
   warnings.map((warning) => (
     <Notice key={warning} tone="warning">
       {warning}
@@ -25,7 +25,7 @@ function Cargo({ document: shipment }) {
   const [format, opener] = [useFormat(), useOpener()];
   return (
     <>
-      <Warnings shipment={shipment} />
+      {!shipment.unsentStatus && <Warnings shipment={shipment} />}
       <Card title="Delivery notes">
         {!shipment.notes.length && <Notice>Every note in this shipment has been reversed.</Notice>}
         <ShownRows
