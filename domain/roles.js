@@ -64,6 +64,9 @@ const PERMISSIONS = new Map(Object.entries(STAFF).map(([role, duties]) => [role,
 export const can = (role, permission) =>
   MANAGERS.includes(role) || Boolean(PERMISSIONS.get(role)?.has(permission));
 
+/** Only an owner makes or changes an owner. */
+export const mayGiveRole = (ownRole, role) => role !== 'owner' || ownRole === 'owner';
+
 export const menuGroupsOf = (role) =>
   MANAGERS.includes(role) ? MENU_GROUPS : [STAFF[role].group, 'reports'];
 

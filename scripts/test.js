@@ -37,6 +37,7 @@ const SUITES = {
   process: { run: () => runTests('process') },
   postgres: { run: onPostgres, lacks: !findPostgres() && 'PostgreSQL' },
   browser: { run: inBrowser, lacks: !findChromium() && 'Chromium' },
+  native: { run: () => runTool('jest/bin/jest.js', []) },
   bundles: {
     run: () =>
       runExpo(['export', '-p', 'ios', '-p', 'android', '--no-bytecode', '--output-dir', 'dist/native']),

@@ -7,6 +7,8 @@ import { Notice } from './Notice';
 
 export const flashDone = (message) => showMessage({ message, type: 'success', duration: 2000 });
 
+export const flashWarning = (message) => showMessage({ message, type: 'warning', duration: 6000 });
+
 export const flashError = ({ message }) => showMessage({ message, type: 'danger', duration: 6000 });
 
 function Flash({ message: { message, type } }) {

@@ -1,6 +1,7 @@
 import { createDrawerNavigator } from '@react-navigation/drawer';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
+import { useState } from 'react';
 import { useTheme } from 'react-native-paper';
 import { InMenu, useIsWide } from '../components/Header';
 import { useRole } from '../hooks/useCompany';
@@ -18,6 +19,7 @@ const LINKING = {
   prefixes: [],
   config: { screens: { app: { path: 'app', initialRouteName: HOME.name, screens: paths } } },
 };
+const AT_HOME = { routes: [{ name: 'app', state: { routes: [{ name: HOME.name }] } }] };
 const TAB_TITLE = { enabled: false };
 
 // Without the card style, a list in a stack screen does not scroll on the web.
@@ -41,7 +43,7 @@ const Screens = () => (
   </Stack.Navigator>
 );
 
-function CompanyNavigator() {
+function CompanyNavigator(container) {
   const { dark, colors } = useTheme();
   const theme = { ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, ...colors, border: colors.line } };
   const options = {
@@ -50,7 +52,7 @@ function CompanyNavigator() {
     drawerStyle: { width: 290 },
   };
   return (
-    <NavigationContainer theme={theme} linking={LINKING} documentTitle={TAB_TITLE}>
+    <NavigationContainer {...container} theme={theme} linking={LINKING} documentTitle={TAB_TITLE}>
       <Drawer.Navigator screenOptions={options} drawerContent={(props) => <Menu {...props} />}>
         <Drawer.Screen name="app" component={Screens} />
       </Drawer.Navigator>
@@ -61,6 +63,11 @@ function CompanyNavigator() {
 export function RootNavigator() {
   const isSignedIn = useSession((session) => Boolean(session.user));
   const scope = useSession(scopeOf);
+  // A browser's address is for the first company opened. The next company, or the next person, starts at Home.
+  const [initialState, setInitialState] = useState();
   if (!isSignedIn) return <SignInScreen />;
-  return scope ? <CompanyNavigator key={scope} /> : <CreateCompanyScreen />;
+  if (!scope) return <CreateCompanyScreen />;
+  return (
+    <CompanyNavigator key={scope} initialState={initialState} onReady={() => setInitialState(AT_HOME)} />
+  );
 }

@@ -3,7 +3,19 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { DEFAULT_SERVER } from '../platform/server';
 
-export const SIGNED_OUT = { accessToken: null, user: null, company: null, companies: [], role: null };
+/** `endedBecause` tells someone who did not sign out themselves why they are back at sign-in. */
+export const SIGNED_OUT = {
+  accessToken: null,
+  user: null,
+  company: null,
+  companies: [],
+  role: null,
+  endedBecause: null,
+};
+
+// An address that nobody chose or signed in to is not kept, so that the app follows a new default.
+const keptPart = ({ accessToken, restored, serverUrl, ...kept }) =>
+  kept.user || serverUrl !== DEFAULT_SERVER ? { ...kept, serverUrl } : kept;
 
 /** Who is signed in, and where. It is kept, less the access token, so that the app opens with no signal. */
 export const useSession = create(
@@ -11,7 +23,7 @@ export const useSession = create(
     name: 'session',
     version: 1,
     storage: createJSONStorage(() => AsyncStorage),
-    partialize: ({ accessToken, restored, ...kept }) => kept,
+    partialize: keptPart,
     skipHydration: true,
   }),
 );

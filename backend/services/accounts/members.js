@@ -1,5 +1,6 @@
 import { memberSchema } from '../../../domain/company.js';
 import { conflict, forbidden, invalidField } from '../../../domain/refusal.js';
+import { mayGiveRole } from '../../../domain/roles.js';
 import { fromCompany } from '../records/tables.js';
 import { userWithEmail } from './users.js';
 
@@ -7,7 +8,7 @@ const isOwner = (member) => member?.role === 'owner';
 
 /** `after` is undefined for a member who is being removed, and `before` for a new one. */
 async function checkOwnerRules(context, before, after) {
-  if ((isOwner(before) || isOwner(after)) && !isOwner(context.user)) {
+  if (![before, after].every((member) => mayGiveRole(context.user.role, member?.role))) {
     throw forbidden('Only an owner can make or change an owner');
   }
   if (!isOwner(before) || (isOwner(after) && after.active)) return;

@@ -1,53 +1,32 @@
-import { useState } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { FormProvider } from 'react-hook-form';
-import { currencyNameOf, newCompanySchema } from '../../../domain/company';
-import { createCompany, signOut } from '../../api/account';
-import { newId } from '../../api/ids';
+import { createCompany, joinCompany, signOut } from '../../api/account';
+import { refreshProfile } from '../../api/client';
 import { Button } from '../../components/Button';
-import { TextField } from '../../components/form/Fields';
 import { FormRefusal, SubmitButton } from '../../components/form/FormParts';
-import { useValue } from '../../components/form/scope';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { Row } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
+import { NewCompanyFields, useNewCompanyForm } from './CompanyFields';
 import { Welcome } from './Welcome';
 
-const CurrencyField = () => (
-  <TextField
-    name="currency"
-    label="Currency"
-    required
-    icon="cash"
-    autoCapitalize="characters"
-    autoCorrect={false}
-    maxLength={3}
-    hint={currencyNameOf(useValue('currency')) ?? 'Three letters, such as USD or EUR'}
-  />
-);
-
+/** Where someone lands who is in no company yet. */
 export function CreateCompanyScreen() {
-  const [initial] = useState(() => ({
-    id: newId(),
-    currency: '',
-    timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
-  }));
-  const form = useSchemaForm(newCompanySchema, initial);
+  const form = useNewCompanyForm();
+  const joining = useMutation({ mutationFn: joinCompany });
+  useEffect(refreshProfile, []);
   return (
-    <Welcome
-      title="Create your company"
-      text="To join one instead, ask its owner to invite you, then sign in again."
-    >
+    <Welcome title="Create your company" text="Or ask an owner to invite you to theirs." compact>
       <FormProvider {...form}>
-        <TextField name="name" label="Company name" required icon="domain" autoCapitalize="words" />
-        <CurrencyField />
-        <TextField
-          name="defaultWarehouse"
-          label="Default warehouse"
-          icon="warehouse"
-          hint="Where you keep most of your stock"
-        />
+        <NewCompanyFields />
         <FormRefusal />
         <SubmitButton label="Create company" onPress={form.submit(createCompany)} />
       </FormProvider>
-      <Button kind="plain" label="Sign out" onPress={signOut} />
+      {joining.error && <Notice tone="warning">{joining.error.message}</Notice>}
+      <Row wrap>
+        <Button grow label="I was invited" busy={joining.isPending} onPress={joining.mutate} />
+        <Button kind="plain" label="Sign out" onPress={signOut} />
+      </Row>
     </Welcome>
   );
 }

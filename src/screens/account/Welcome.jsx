@@ -9,15 +9,15 @@ import { Text } from '../../components/Text';
 import { useColors } from '../../theme/styles';
 import { SPACE } from '../../theme/tokens';
 
-/** The frame of the screens that come before Home: a gradient, the mark, a title and one card. */
-export const Welcome = ({ title, text, children }) => (
+/** The frame of the screens that come before Home: a gradient, the mark unless `compact`, a title and one card. */
+export const Welcome = ({ title, text, compact, children }) => (
   <LinearGradient colors={useColors().gradient} style={styles.fill}>
     <StatusBar style="light" />
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <SafeAreaView style={styles.fill}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <Stack gap="s" style={styles.head}>
-            <IconCircle name="package-variant-closed" tone="onGradient" size={88} />
+            {!compact && <IconCircle name="package-variant-closed" tone="onGradient" size={88} />}
             <Text size={24} bold center tone="onGradient" accessibilityRole="header">
               {title}
             </Text>

@@ -1,5 +1,7 @@
 import { masterScreens } from '../shared/describe';
+import { companySettings } from './CompanySettingsScreen';
 import { ImportScreen } from './import/ImportScreen';
+import { members } from './members';
 import { priceLists } from './priceLists';
 import { products } from './products';
 import { categories, shelves, units, warehouses } from './simpleLists';
@@ -10,5 +12,7 @@ export const master = {
   screens: [
     ...[products, units, categories, priceLists, warehouses, shelves].flatMap(masterScreens),
     { name: 'import', component: ImportScreen, menu: { title: 'Import', icon: 'file-import-outline' } },
+    ...masterScreens(members),
+    companySettings,
   ],
 };
