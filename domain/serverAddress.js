@@ -12,6 +12,12 @@ const withScheme = (address) =>
 export const serverAddressSchema = z.object({
   serverUrl: text(2000)
     .transform(withScheme)
-    .pipe(z.url({ protocol: /^https?$/, error: 'Enter an address such as stock.example.com' }))
+    .pipe(
+      z.url({
+        protocol: /^https?$/,
+        hostname: /^[^%]+$/,
+        error: 'Enter an address such as stock.example.com',
+      }),
+    )
     .transform((address) => new URL(address).origin),
 });
