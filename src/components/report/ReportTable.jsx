@@ -10,43 +10,48 @@ import { Text } from '../Text';
 /** What a row's padding and borders take from the table's width. */
 export const ROW_INSET = 2 * (SPACE.m + 1);
 
-function Line({ layout: { mode, figures }, name, cellOf, style, ...props }) {
-  const styles = useStyles();
+const Heading = (props) => <Text size={12} tone="muted" {...props} />;
+
+function Line({ layout: { beside, below, isGrid }, name, cellOf, style, ...props }) {
+  const cells = (figures, isLabelled) =>
+    figures.map((column) => (
+      <Stack key={column.key} style={{ width: column.width }}>
+        {isLabelled && <Heading figure>{column.label}</Heading>}
+        {cellOf(column)}
+      </Stack>
+    ));
   return (
-    <Tappable {...props} style={[styles.line, mode === 'beside' && styles.beside, style]}>
-      <Stack grow={mode === 'beside'}>{name}</Stack>
-      {cellOf && (
-        <Row wrap={mode === 'grid'} gap={null} align="flex-end" style={{ rowGap: SPACE.xs }}>
-          {figures.map((column) => (
-            <Stack key={column.key} style={{ width: column.width }}>
-              {mode === 'grid' && <Heading figure>{column.label}</Heading>}
-              {cellOf(column)}
-            </Stack>
-          ))}
+    <Tappable {...props} style={[useStyles().line, style]}>
+      <Row gap={null} align={below.length ? 'flex-start' : 'center'}>
+        <Stack grow>{name}</Stack>
+        {cells(beside)}
+      </Row>
+      {below.length > 0 && (
+        <Row wrap gap={null} align="flex-end" style={{ rowGap: SPACE.xs }}>
+          {cells(below, isGrid)}
         </Row>
       )}
     </Tappable>
   );
 }
 
-const Heading = (props) => <Text size={12} tone="muted" {...props} />;
-
 export function TableHead({ layout }) {
   const { currency } = useCompany();
-  const { mode, words, figures } = layout;
+  const { words, beside, below, isGrid } = layout;
   return (
     <Line
-      layout={layout}
+      layout={isGrid ? { beside, below: [] } : layout}
       style={useStyles().head}
-      name={<Heading bold>{dotted(words[0].label, hasMoney(figures) && `amounts in ${currency}`)}</Heading>}
-      cellOf={
-        mode !== 'grid' &&
-        (({ label }) => (
-          <Heading bold figure>
-            {label}
-          </Heading>
-        ))
+      name={
+        <Heading bold>
+          {dotted(words[0].label, hasMoney([...beside, ...below]) && `amounts in ${currency}`)}
+        </Heading>
       }
+      cellOf={({ label }) => (
+        <Heading bold figure>
+          {label}
+        </Heading>
+      )}
     />
   );
 }
@@ -89,7 +94,7 @@ export function TableTotals({ layout, totals }) {
   const hasTotal = ({ key }) => key in totals;
   return (
     <Line
-      layout={layout.mode === 'grid' ? { ...layout, figures: layout.figures.filter(hasTotal) } : layout}
+      layout={layout.isGrid ? { ...layout, below: layout.below.filter(hasTotal) } : layout}
       style={useStyles().totals}
       name={
         <Text size={14} bold>
@@ -114,8 +119,8 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: SPACE.m,
     paddingVertical: SPACE.s,
     gap: SPACE.xs,
+    justifyContent: 'center',
   },
-  beside: { flexDirection: 'row', alignItems: 'center' },
   head: {
     backgroundColor: colors.mutedTint,
     borderTopWidth: 1,

@@ -1,36 +1,46 @@
 import { cellText, isFigure } from '../../../domain/reports/columns';
 import { SPACE } from '../../theme/tokens';
 
-const DIGIT_WIDTH = 8.9;
+const DIGIT_WIDTH = 9.3;
 const HEADING_LETTER_WIDTH = 7.4;
 const NAME_WIDTH = 170;
 
-const longest = (texts) => texts.reduce((most, text) => Math.max(most, text.length), 0);
+// A mark or a space is about half as wide as a digit.
+const lengthOf = (text) => (text.length + text.replace(/[.,\s]/g, '').length) / 2;
+
+const longest = (texts) => texts.reduce((most, text) => Math.max(most, lengthOf(text)), 0);
+
+const totalWidth = (figures) => figures.reduce((total, figure) => total + figure.width, 0);
+
+const sized = (figures, widthOf) =>
+  figures.map((figure) => ({ ...figure, width: Math.floor(widthOf(figure)) }));
+
+/** Shares out the room that the figures do not need, up to `most` each. */
+const spread = (figures, room, most = Infinity) =>
+  sized(figures, ({ width }) => width + Math.min(most, (room - totalWidth(figures)) / figures.length));
+
+function arranged(figures, room) {
+  if (totalWidth(figures) + NAME_WIDTH <= room) {
+    const halfTheSpare = (room - NAME_WIDTH + totalWidth(figures)) / 2;
+    return { beside: spread(figures, halfTheSpare, 2 * SPACE.l), below: [] };
+  }
+  const [beside, below] = [figures.slice(-1), figures.slice(0, -1)];
+  if (totalWidth(below) <= room) return { beside, below: spread(below, room) };
+  const fitting = Math.max(1, Math.floor(room / Math.max(...below.map(({ width }) => width))));
+  const across = Math.ceil(below.length / Math.ceil(below.length / fitting));
+  return { beside, below: sized(below, () => room / across), isGrid: true };
+}
 
 /**
- * Fits a table to `width` without cutting a figure short. Its figures stand `beside` each row's name, else in columns
- * `below` it, else in a `grid` where each has its own label.
+ * Fits a table to `width` without cutting a figure short. Figures stand `beside` a row's name where they all fit.
+ * Otherwise only the last one does, and the rest go `below`: in one line, or in a grid where each has its own label.
  */
 export function tableLayout(columns, rows, { format, width, fontScale }) {
-  const widthOf = (column) =>
-    fontScale *
+  const neededBy = (column) =>
     Math.max(
       DIGIT_WIDTH * longest(rows.map((row) => cellText(column, row, format))),
       HEADING_LETTER_WIDTH * longest(column.label.split(' ')),
     );
-  const figures = columns.filter(isFigure).map((column) => ({ ...column, width: widthOf(column) + SPACE.s }));
-  const needed = figures.reduce((total, figure) => total + figure.width, 0);
-  const mode = needed + NAME_WIDTH <= width ? 'beside' : needed <= width ? 'below' : 'grid';
-  const across = Math.max(1, Math.floor(width / Math.max(...figures.map((figure) => figure.width))));
-  const spare = (width - needed - (mode === 'beside' ? NAME_WIDTH : 0)) / figures.length;
-  const fitted = {
-    beside: (figure) => figure.width + Math.min(spare / 2, 2 * SPACE.l),
-    below: (figure) => figure.width + spare,
-    grid: () => width / across,
-  }[mode];
-  return {
-    mode,
-    words: columns.filter((column) => !isFigure(column)),
-    figures: figures.map((figure) => ({ ...figure, width: Math.floor(fitted(figure)) })),
-  };
+  const figures = sized(columns.filter(isFigure), (column) => fontScale * neededBy(column) + SPACE.s);
+  return { words: columns.filter((column) => !isFigure(column)), ...arranged(figures, width) };
 }

@@ -43,7 +43,7 @@ export function ReportScreen({ report, navigation, route }) {
     [report, rows, data, format, fontScale, width],
   );
 
-  const endsInTotals = !hasMore && layout?.figures.some(({ key }) => key in data.totals);
+  const endsInTotals = hasRows && !hasMore && tableColumns(report).some(({ key }) => key in data.totals);
 
   /** A role has only its own screens, so some rows lead nowhere. */
   function openerOf(row) {

@@ -2,11 +2,14 @@ import { canvassingReport, shipmentsReport } from '../../../domain/reports/logis
 import { productionReport } from '../../../domain/reports/production';
 import { downtime } from '../../../domain/reports/downtime';
 import { payablesReport, purchasingReport } from '../../../domain/reports/purchasing';
-import { inventoryValue } from '../../../domain/reports/stock';
+import { inventoryAge, inventoryValue, lowStock, stockMovement } from '../../../domain/reports/stock';
 import { ReportScreen } from './ReportScreen';
 
 const REPORTS = [
+  stockMovement,
   inventoryValue,
+  inventoryAge,
+  lowStock,
   purchasingReport,
   payablesReport,
   downtime,

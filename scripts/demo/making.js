@@ -1,0 +1,41 @@
+import { isZero } from '../../domain/decimal.js';
+import { BREAKDOWNS } from './pantry.js';
+import { goodsIn } from './storing.js';
+
+export const planBatch = (office, ids, { code, machine }, plannedQty) =>
+  office.create(
+    'production-orders',
+    {
+      recipeId: ids.recipes[code],
+      plannedQty,
+      warehouseId: ids.factory,
+      machineId: ids.machines[machine],
+      plannedStart: office.today,
+      plannedEnd: office.today,
+    },
+    'release',
+  );
+
+const stop = (office, machineId, minutes, why) =>
+  office.create('downtimes', { machineId, start: office.wait(0), end: office.wait(minutes), ...why });
+
+/** A batch of whatever the factory has least of, unless its materials are short. */
+export async function makeABatch(office, ids) {
+  const [scarcest] = (await goodsIn(office, ids.factory)).sort((a, b) => a.held - b.held);
+  const plannedQty = 100 * office.roll(4, 6);
+  const batch = await planBatch(office, ids, scarcest, plannedQty);
+  const { items } = await office.view('production-orders', batch, 'requirements');
+  if (!items.every(({ shortage }) => isZero(shortage)))
+    return office.act('production-orders', batch, 'cancel');
+
+  await office.act('production-orders', batch, 'start');
+  office.wait(office.roll(30, 90));
+  if (office.oneIn(3))
+    await stop(office, batch.machineId, office.roll(10, 80), {
+      reason: office.oneOf(BREAKDOWNS),
+      kind: 'unplanned',
+    });
+  office.wait(office.roll(60, 90));
+  await office.act('production-orders', batch, 'complete', { actualQty: plannedQty - office.roll(0, 18) });
+  if (office.oneIn(4)) await stop(office, batch.machineId, 30, { reason: 'Cleaning', kind: 'planned' });
+}
