@@ -21,7 +21,7 @@ export async function deliver(office, ids, mostCases) {
 }
 
 export async function sendTheLorry(office, ids) {
-  const deliveryNoteIds = [(await deliver(office, ids, 10)).id, (await deliver(office, ids, 10)).id];
+  const deliveryNoteIds = [(await deliver(office, ids, 6)).id, (await deliver(office, ids, 6)).id];
   return office.create(
     'shipments',
     { deliveryNoteIds, vehicleId: ids.lorry, driverLabel: office.oneOf(DRIVERS) },

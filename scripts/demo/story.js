@@ -14,9 +14,9 @@ const DAYS_BETWEEN_COUNTS = 21;
 const WORKDAY = [receiveWhatIsDue, makeABatch, makeARound, orderWhatIsLow];
 const WEEK_FROM_SUNDAY = [
   [],
+  [...WORKDAY, makeARound],
   WORKDAY,
-  WORKDAY,
-  WORKDAY,
+  [...WORKDAY, makeARound],
   [...WORKDAY, stockTheDepot],
   [...WORKDAY, paySuppliers],
   [sellFromTheVan],

@@ -3,6 +3,7 @@ import { shiftDay } from '../../../domain/dates.js';
 import { amountsAsText, sum } from '../../../domain/decimal.js';
 import { AGES } from '../../../domain/reports/stock.js';
 import {
+  byWarehouse,
   inWarehouse,
   movesSince,
   ownMovesSince,
@@ -10,9 +11,11 @@ import {
   readingAt,
   sumOverProducts,
 } from './productPages.js';
-import { withWarehouse } from './stockHistory.js';
 
 const VALUES = AGES.map(({ valueKey }) => valueKey);
+
+// Adding up in bulk is quicker than going product by product.
+const LONGER_STEPS = 4;
 
 const atLeast = (index) => (index < AGES.length ? sql.raw(`at_least_${index}`) : sql`0`);
 
@@ -58,9 +61,12 @@ function agesOfProduct({ company, today }, reading, warehouseId) {
     ) => sql`trim_scale(${atLeast(index)} - ${atLeast(index + 1)}) as ${sql.ref(qtyKey)},
       ${valueOfAge(index, company.currencyDecimals)} as ${sql.ref(valueKey)}`,
   );
-  return withWarehouse(sql`
+  return byWarehouse(
+    company,
+    sql`
     select warehouse_id, trim_scale(${atLeast(0)}) as qty_base, value, ${sql.join(figures)}
-    from ${agedStock(today, isWanted, ownMovesSince(reading))}`);
+    from ${agedStock(today, isWanted, ownMovesSince(reading))}`,
+  );
 }
 
 function valueByAge(context, reading, warehouseId) {
@@ -68,7 +74,7 @@ function valueByAge(context, reading, warehouseId) {
   const totals = VALUES.map(
     (key, index) => sql`sum(${valueOfAge(index, company.currencyDecimals)}) as ${sql.ref(key)}`,
   );
-  return sumOverProducts(context, reading.stepSize, (inStep) => {
+  return sumOverProducts(context, LONGER_STEPS * reading.stepSize, (inStep) => {
     const isWanted = sql`${inStep('productId')} and ${inWarehouse(warehouseId)}`;
     return sql`select ${sql.join(totals)} from ${agedStock(today, isWanted, movesSince(company, reading))}`;
   });

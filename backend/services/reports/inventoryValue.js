@@ -1,12 +1,13 @@
 import { sql } from 'kysely';
 import { shiftDay } from '../../../domain/dates.js';
 import { amountText, sum, unitCostText } from '../../../domain/decimal.js';
-import { pageOfProducts, readingAt } from './productPages.js';
-import { stockOfProduct, valueByDay, withWarehouse } from './stockHistory.js';
+import { byWarehouse, NO_ROWS, pageOfProducts, readingAt } from './productPages.js';
+import { stockOfProduct, valueByDay } from './stockHistory.js';
 
-function holdingsOfProduct(reading, warehouseId, day) {
+function holdingsOfProduct({ company }, reading, warehouseId, day) {
   const stock = stockOfProduct(reading, { warehouseId, from: day ? shiftDay(day, 1) : 'infinity', to: day });
-  return withWarehouse(
+  return byWarehouse(
+    company,
     sql`select warehouse_id, trim_scale(qty) as qty_base, value from (${stock}) stock where qty > 0`,
   );
 }
@@ -15,7 +16,8 @@ export async function readInventoryValue(context, { warehouseId, to, asOf = to, 
   const decimals = context.company.currencyDecimals;
   const reading = await readingAt(context, cursor);
   const days = await valueByDay(context, reading, { warehouseId, to: asOf });
-  const page = await pageOfProducts(context, reading, limit, holdingsOfProduct(reading, warehouseId, asOf));
+  const holdings = holdingsOfProduct(context, reading, warehouseId, asOf);
+  const page = days.length ? await pageOfProducts(context, reading, limit, holdings) : NO_ROWS;
   return {
     ...page,
     rows: page.rows.map((row) => ({

@@ -3,40 +3,52 @@ import { qtyText } from '../../../domain/decimal.js';
 import { onOrder } from './onOrder.js';
 import {
   inWarehouse,
-  movedSince,
+  movesSince,
+  NO_ROWS,
   ownMovesSince,
   pageOfProducts,
   readingAt,
   sumOverProducts,
 } from './productPages.js';
 
-const PRODUCTS_PER_STEP = 20_000;
-const BANDS = { none: 'None', underHalf: 'Under half', overHalf: 'Half or more' };
+const PRODUCTS_PER_STEP = 50_000;
+const BANDS = { none: 'None', underHalf: '1–49%', overHalf: '50–100%' };
 
-/** SQL for the `qty` of product `p` in all warehouses. A warehouse only narrows the report to what has been `kept` there. */
-const heldOfProduct = (reading, warehouseId) => sql`
-  select sum(qty) - case when p.moved_since then (select sum(qty_base) from ${ownMovesSince(reading)} m) else 0 end as qty,
-    bool_or(${inWarehouse(warehouseId)}) as kept
-  from stock_pools where company_id = p.company_id and product_id = p.id`;
+// A product that is watched is low when its `qty` in all warehouses is at or below its level. A warehouse only
+// narrows the report to the products that have been `kept` there.
+const IS_WATCHED = sql`type = 'goods' and not archived and reorder_level is not null`;
+const isLow = (warehouseId) => sql`qty <= reorder_level and ${warehouseId ? sql`kept` : sql`true`}`;
+const heldColumns = (warehouseId) =>
+  sql`coalesce(sum(qty), 0) as qty, bool_or(${inWarehouse(warehouseId)}) as kept`;
 
-/** SQL: the stock `held` of product `p` is at or below its reorder level. */
-const isLow = (warehouseId) => sql`p.type = 'goods' and not p.archived and p.reorder_level is not null
-  and coalesce(held.qty, 0) <= p.reorder_level and ${warehouseId ? sql`held.kept` : sql`true`}`;
+const stockLess = (moves, isWanted) => sql`(
+  select product_id, warehouse_id, qty from stock_pools where ${isWanted}
+  union all select product_id, null, -qty_base from ${moves} m where ${isWanted}) stock`;
 
 const countByBand = (context, reading, warehouseId) =>
   sumOverProducts(
     context,
     PRODUCTS_PER_STEP,
     (inStep) => sql`
-      select count(*) filter (where coalesce(qty, 0) = 0) as none,
+      select count(*) filter (where qty = 0) as none,
         count(*) filter (where qty > 0 and 2 * qty < reorder_level) as under_half,
         count(*) filter (where qty > 0 and 2 * qty >= reorder_level) as over_half
       from (
-        select *, ${movedSince(context.company, reading)}
-        from products where ${inStep('id')} and reorder_level is not null offset 0) p,
-      lateral (${heldOfProduct(reading, warehouseId)}) held
+        select max(reorder_level) as reorder_level, ${heldColumns(warehouseId)} from (
+          select *, null::numeric as reorder_level
+          from ${stockLess(movesSince(context.company, reading), inStep('productId'))}
+          union all select id, null, null, reorder_level from products where ${inStep('id')} and ${IS_WATCHED}) parts
+        group by product_id) held
       where ${isLow(warehouseId)}`,
   );
+
+const rowOfProduct = (reading, warehouseId) => sql`
+  select ''::text as place, trim_scale(qty) as qty_base, trim_scale(reorder_level) as reorder_level,
+    trim_scale(reorder_level - qty) as short_qty
+  from (
+    select ${heldColumns(warehouseId)}
+    from ${stockLess(ownMovesSince(reading), sql`company_id = p.company_id and product_id = p.id`)}) held
+  where ${IS_WATCHED} and ${isLow(warehouseId)}`;
 
 const countOf = (bands) => Object.values(bands).reduce((total, count) => total + Number(count), 0);
 
@@ -46,11 +58,9 @@ export const countLowStock = async (context) =>
 export async function readLowStock(context, { warehouseId, cursor, limit }) {
   const reading = await readingAt(context, cursor, Object.keys(BANDS));
   const bands = (reading.totals ??= await countByBand(context, reading, warehouseId));
-  const rowOfProduct = sql`
-    select ''::text as place, trim_scale(coalesce(qty, 0)) as qty_base, trim_scale(p.reorder_level) as reorder_level,
-      trim_scale(p.reorder_level - coalesce(qty, 0)) as short_qty
-    from (${heldOfProduct(reading, warehouseId)}) held where ${isLow(warehouseId)}`;
-  const page = await pageOfProducts(context, reading, limit, rowOfProduct);
+  const page = countOf(bands)
+    ? await pageOfProducts(context, reading, limit, rowOfProduct(reading, warehouseId))
+    : NO_ROWS;
   const awaited = await onOrder(
     context,
     page.rows.map((row) => row.productId),

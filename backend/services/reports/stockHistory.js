@@ -1,6 +1,6 @@
 // Past stock is worked out backwards from what is held now, since the recent past is what people ask for.
 import { sql } from 'kysely';
-import { rowsOf } from '../../db/sql.js';
+import { companyKey, rowsOf } from '../../db/sql.js';
 import { inWarehouse, movesSince } from './productPages.js';
 
 /** The value that came in and went out on each day up to `to`. */
@@ -9,7 +9,7 @@ export const valueByDay = ({ db, company }, reading, { warehouseId, to = 'infini
     db,
     sql`select date, sum(in_value) as in_value, sum(out_value) as out_value, sum(in_value - out_value) as value
       from (
-        select date, warehouse_id, in_value, out_value from stock_days where company_id = ${company.id}
+        select date, warehouse_id, in_value, out_value from stock_days where company_id = ${companyKey(company)}
         union all
         select date, warehouse_id, least(-value, 0), least(value, 0) from ${movesSince(company, reading)} m) days
       where date <= ${to}::date and ${inWarehouse(warehouseId)} group by date`,
@@ -20,25 +20,23 @@ export const valueByDay = ({ db, company }, reading, { warehouseId, to = 'infini
  * `out_qty`, `in_value` and `out_value` from then to the end of `to`.
  */
 export function stockOfProduct({ upToSeq }, { warehouseId, from, to }) {
-  const moved = (kind, column) =>
-    sql`coalesce(abs(sum(${sql.ref(column)}) filter (
-      where kind = ${sql.lit(kind)} and seq <= ${upToSeq} and date <= ${to ?? 'infinity'}::date)), 0)`;
+  const moved = (kind, column) => sql`sum(abs(${sql.ref(column)})) filter (
+    where kind = ${sql.lit(kind)} and seq <= ${upToSeq} and date <= ${to ?? 'infinity'}::date)`;
   const ownMoves = sql`from stock_moves where company_id = p.company_id and product_id = p.id`;
+  const sumsSince = sql`
+    select sum(qty_base) as qty, sum(value) as value,
+      ${moved('in', 'qtyBase')} as in_qty, ${moved('out', 'qtyBase')} as out_qty,
+      ${moved('in', 'value')} as in_value, ${moved('out', 'value')} as out_value
+    ${ownMoves} and warehouse_id = pool.warehouse_id
+      and date >= case when p.moved_since then '-infinity' else ${from}::date end
+      and (date >= ${from}::date or seq > ${upToSeq})`;
   return sql`
-    select pool.warehouse_id, pool.qty - since.qty as qty, pool.value - since.value as value,
-      in_qty, out_qty, in_value, out_value
-    from stock_pools pool, lateral (
-      select coalesce(sum(qty_base), 0) as qty, coalesce(sum(value), 0) as value,
-        ${moved('in', 'qtyBase')} as in_qty, ${moved('out', 'qtyBase')} as out_qty,
-        ${moved('in', 'value')} as in_value, ${moved('out', 'value')} as out_value
-      ${ownMoves} and warehouse_id = pool.warehouse_id and (p.moved_since or pool.last_date >= ${from}::date)
-        and date >= case when p.moved_since then '-infinity' else ${from}::date end
-        and (date >= ${from}::date or seq > ${upToSeq})) since
+    select pool.warehouse_id, pool.qty - coalesce(since.qty, 0) as qty, pool.value - coalesce(since.value, 0) as value,
+      coalesce(in_qty, 0) as in_qty, coalesce(out_qty, 0) as out_qty,
+      coalesce(in_value, 0) as in_value, coalesce(out_value, 0) as out_value
+    from stock_pools pool left join lateral (
+      select * from (${sumsSince} offset 0) sums where p.moved_since or pool.last_date >= ${from}::date offset 0
+    ) since on true
     where pool.company_id = p.company_id and pool.product_id = p.id and ${inWarehouse(warehouseId)}
       and ${to ? sql`(pool.last_date <= ${to} or (select min(date) ${ownMoves}) <= ${to})` : sql`true`}`;
 }
-
-/** Names the warehouse on each of a product's `rows`, and orders them by it. */
-export const withWarehouse = (rows) => sql`
-  select w.sort_key as place, w.name as warehouse_name, held.* from (${rows}) held,
-    lateral (select * from warehouses where company_id = p.company_id and id = held.warehouse_id limit 1) w`;

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { amountsAsText, sum } from '../../../domain/decimal.js';
-import { pageOfProducts, readingAt } from './productPages.js';
+import { NO_ROWS, pageOfProducts, readingAt } from './productPages.js';
 import { stockOfProduct, valueByDay } from './stockHistory.js';
 
 const VALUES = ['openingValue', 'inValue', 'outValue', 'closingValue'];
@@ -20,7 +20,9 @@ export async function readStockMovement(context, query) {
   const days = await valueByDay(context, reading, query);
   const isEarlier = ({ date }) => date < (query.from ?? '');
   const period = days.filter((day) => !isEarlier(day));
-  const page = await pageOfProducts(context, reading, query.limit, movementOfProduct(reading, query));
+  const page = days.length
+    ? await pageOfProducts(context, reading, query.limit, movementOfProduct(reading, query))
+    : NO_ROWS;
   return {
     ...page,
     rows: page.rows.map(asText),

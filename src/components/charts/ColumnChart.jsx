@@ -12,6 +12,7 @@ import { Text } from '../Text';
 import { coloredSeries } from './scale';
 
 const HEIGHT = 180;
+const EDGE = 16;
 const SIZES = ['', 'k', 'M', 'B', 'T'];
 const DOT = { width: SPACE.s, height: SPACE.s, borderRadius: RADIUS.round };
 
@@ -43,6 +44,9 @@ export function ColumnChart({ chart, points }) {
     position: String(position),
     ...Object.fromEntries(series.map(({ key }) => [key, Number(point[key])])),
   }));
+  // A label is centred under its column, so one too near the right edge would be cut off.
+  const labelAt = (position) =>
+    (points.length - position - 0.5) * (width / points.length) < EDGE ? '' : points[position].label;
   return (
     <Stack onLayout={onLayout}>
       <View style={{ height: HEIGHT }}>
@@ -56,7 +60,9 @@ export function ColumnChart({ chart, points }) {
             theme={themeOf(colors)}
             legend={false}
             barRadius={2}
-            formatXLabel={(position) => points[position].label}
+            yTickCount={4}
+            labelStrategy={chart.shape === 'columns' ? 'show' : 'auto'}
+            formatXLabel={labelAt}
             formatYLabel={(tick) => tickText(tick, chart.kind, format)}
             interaction={{ mode: 'tap', onSelect: ({ dataIndex }) => setTapped(dataIndex) }}
           />

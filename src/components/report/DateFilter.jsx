@@ -12,7 +12,10 @@ const OTHER = 'Other dates';
 /** Filters side by side, as many as fit. */
 export const FilterRow = (props) => <Row wrap align="flex-end" {...props} />;
 
-export const Filter = (props) => <Stack style={{ flexGrow: 1, flexBasis: 150 }} {...props} />;
+// Wide enough for "All warehouses" on one line, unless another `text` is given.
+export const Filter = ({ text, children }) => (
+  <Stack style={{ flexGrow: 1, flexBasis: text ? 56 + 8 * text.length : 176 }}>{children}</Stack>
+);
 
 /** A browser reports a date at every keystroke, so only a whole or an emptied one is passed on. */
 function Day({ label, value, onChange }) {
@@ -22,7 +25,7 @@ function Day({ label, value, onChange }) {
     if (!day || date.safeParse(day).success) onChange(day || undefined);
   }
   return (
-    <Filter>
+    <Filter text="30 Sep 2026">
       <Labelled label={label}>
         <DateBox label={label} value={typed} onChange={type} />
       </Labelled>
@@ -46,7 +49,7 @@ export function DateFilter({ usual, filters, onChange, children }) {
   return (
     <Stack gap="s">
       <FilterRow>
-        <Filter>
+        <Filter text={chosen}>
           <Select label="Dates" options={options} value={chosen} onChange={choose} />
         </Filter>
         {children}

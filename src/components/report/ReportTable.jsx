@@ -15,7 +15,7 @@ const Heading = (props) => <Text size={12} tone="muted" {...props} />;
 function Line({ layout: { beside, below, isGrid }, name, cellOf, style, ...props }) {
   const cells = (figures, isLabelled) =>
     figures.map((column) => (
-      <Stack key={column.key} style={{ width: column.width }}>
+      <Stack key={column.key} style={{ width: column.width, paddingLeft: SPACE.s }}>
         {isLabelled && <Heading figure>{column.label}</Heading>}
         {cellOf(column)}
       </Stack>
@@ -61,10 +61,7 @@ export function TableRow({ layout, row, onPress }) {
   const format = useFormat();
   const [first, ...others] = layout.words;
   const textOf = (column) => cellText(column, row, format);
-  // A name says what it is, but a date does not.
-  const detailOf = (column) =>
-    column.kind?.startsWith('date') ? `${column.label} ${textOf(column)}` : textOf(column);
-  const details = dotted(...others.filter(({ key }) => row[key]).map(detailOf));
+  const details = dotted(...others.filter(({ key }) => row[key]).map(textOf));
   const name = (
     <>
       <Text size={14} bold>
@@ -81,7 +78,7 @@ export function TableRow({ layout, row, onPress }) {
     <Line
       {...{ layout, name, onPress }}
       cellOf={(column) => (
-        <Text size={14} figure>
+        <Text size={14} figure bold={column.lead}>
           {textOf(column)}
         </Text>
       )}
