@@ -1,22 +1,32 @@
 import { CommonActions, getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { signOut } from '../api/account';
+import { flashWarning } from '../components/Flashes';
 import { Stack } from '../components/Layout';
 import { MenuRow } from '../components/MenuRow';
 import { Text } from '../components/Text';
-import { useSession } from '../stores/session';
+import { useLeaving } from '../hooks/useLeaving';
+import { scopeOf, useSession } from '../stores/session';
 import { useColors } from '../theme/styles';
 import { SPACE } from '../theme/tokens';
 import { HOME, menuOf } from './screens';
 
-/** The drawer: Home, then the role's groups, one open at a time. */
+/** A new role changes the menu and may close the open screen, so the person is told. */
+function announceNewRole(session, before) {
+  if (scopeOf(session) === scopeOf(before) && session.role !== before.role)
+    flashWarning(`Your role is now ${session.role}`);
+}
+
+/** The drawer: Home, the role's groups with one open at a time, and the person's own account. */
 export function Menu({ navigation, state }) {
   const { company, user, role } = useSession();
   const groups = menuOf(role);
-  const [openTitle, setOpenTitle] = useState(groups.length > 2 ? null : groups[0].title);
+  const [openTitle = groups.length > 2 ? null : groups[0].title, setOpenTitle] = useState();
+  const { leave, sheet } = useLeaving();
+  useEffect(() => useSession.subscribe(announceNewRole), []);
   const current = getFocusedRouteNameFromRoute(state.routes[0]) ?? HOME.name;
 
   // Whatever the menu opens lies directly on Home, so Back leads there.
@@ -62,9 +72,10 @@ export function Menu({ navigation, state }) {
         <ScrollView contentContainerStyle={{ padding: SPACE.m }}>
           {rowOf(HOME, { bold: true })}
           {groups.map(groupOf)}
-          <MenuRow title="Sign out" icon="logout" onPress={signOut} />
+          <MenuRow title="Sign out" icon="logout" onPress={() => leave('Sign out', signOut)} />
         </ScrollView>
       </SafeAreaView>
+      {sheet}
     </Stack>
   );
 }
