@@ -2,17 +2,18 @@ import { sql } from 'kysely';
 import { shiftDay } from '../../../domain/dates.js';
 import { amountsAsText, sum } from '../../../domain/decimal.js';
 import { AGES } from '../../../domain/reports/stock.js';
-import {
-  byWarehouse,
-  inWarehouse,
-  movesSince,
-  ownMovesSince,
-  pageOfProducts,
-  readingAt,
-  sumOverProducts,
-} from './productPages.js';
+import { byWarehouse, inWarehouse, pageOfProducts, sumOverProducts } from './productPages.js';
+import { movesSince, ownMovesSince, readingAt } from './reading.js';
 
 const VALUES = AGES.map(({ valueKey }) => valueKey);
+const FIELDS = [
+  'warehouseId',
+  'warehouseName',
+  'qtyBase',
+  'value',
+  ...AGES.map(({ qtyKey }) => qtyKey),
+  ...VALUES,
+];
 
 // Adding up in bulk is quicker than going product by product.
 const LONGER_STEPS = 4;
@@ -80,12 +81,12 @@ function valueByAge(context, reading, warehouseId) {
   });
 }
 
-export async function readInventoryAge(context, { warehouseId, cursor, limit }) {
+export async function readInventoryAge(context, { warehouseId, ...paging }) {
   const asText = (figures) => amountsAsText(figures, [...VALUES, 'value'], context.company.currencyDecimals);
-  const reading = await readingAt(context, cursor, VALUES);
+  const reading = await readingAt(context, paging, VALUES);
   reading.totals ??= await valueByAge(context, reading, warehouseId);
   const totals = asText({ ...reading.totals, value: sum(Object.values(reading.totals)) });
-  const page = await pageOfProducts(context, reading, limit, agesOfProduct(context, reading, warehouseId));
+  const page = await pageOfProducts(context, reading, agesOfProduct(context, reading, warehouseId), FIELDS);
   return {
     ...page,
     rows: page.rows.map(asText),

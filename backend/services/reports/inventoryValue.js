@@ -1,8 +1,11 @@
 import { sql } from 'kysely';
 import { shiftDay } from '../../../domain/dates.js';
 import { amountText, sum, unitCostText } from '../../../domain/decimal.js';
-import { byWarehouse, NO_ROWS, pageOfProducts, readingAt } from './productPages.js';
+import { byWarehouse, NO_ROWS, pageOfProducts } from './productPages.js';
+import { readingAt } from './reading.js';
 import { stockOfProduct, valueByDay } from './stockHistory.js';
+
+const FIELDS = ['warehouseId', 'warehouseName', 'qtyBase', 'value'];
 
 function holdingsOfProduct({ company }, reading, warehouseId, day) {
   const stock = stockOfProduct(reading, { warehouseId, from: day ? shiftDay(day, 1) : 'infinity', to: day });
@@ -12,19 +15,19 @@ function holdingsOfProduct({ company }, reading, warehouseId, day) {
   );
 }
 
-export async function readInventoryValue(context, { warehouseId, to, asOf = to, cursor, limit }) {
+export async function readInventoryValue(context, query) {
+  const { warehouseId, asOf = query.to } = query;
   const decimals = context.company.currencyDecimals;
-  const reading = await readingAt(context, cursor);
+  const reading = await readingAt(context, query);
   const days = await valueByDay(context, reading, { warehouseId, to: asOf });
   const holdings = holdingsOfProduct(context, reading, warehouseId, asOf);
-  const page = days.length ? await pageOfProducts(context, reading, limit, holdings) : NO_ROWS;
+  const page = days.length ? await pageOfProducts(context, reading, holdings, FIELDS) : NO_ROWS;
+  for (const row of page.rows) {
+    row.avgCost = unitCostText(row.value, row.qtyBase, decimals);
+    row.value = amountText(row.value, decimals);
+  }
   return {
     ...page,
-    rows: page.rows.map((row) => ({
-      ...row,
-      avgCost: unitCostText(row.value, row.qtyBase, decimals),
-      value: amountText(row.value, decimals),
-    })),
     totals: {
       value: amountText(
         sum(days, (day) => day.value),

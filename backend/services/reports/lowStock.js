@@ -1,17 +1,11 @@
 import { sql } from 'kysely';
 import { qtyText } from '../../../domain/decimal.js';
 import { onOrder } from './onOrder.js';
-import {
-  inWarehouse,
-  movesSince,
-  NO_ROWS,
-  ownMovesSince,
-  pageOfProducts,
-  readingAt,
-  sumOverProducts,
-} from './productPages.js';
+import { inWarehouse, NO_ROWS, pageOfProducts, sumOverProducts } from './productPages.js';
+import { movesSince, ownMovesSince, readingAt } from './reading.js';
 
 const PRODUCTS_PER_STEP = 50_000;
+const FIELDS = ['qtyBase', 'reorderLevel', 'shortQty'];
 const BANDS = { none: 'None', underHalf: '1–49%', overHalf: '50–100%' };
 
 // A product that is watched is low when its `qty` in all warehouses is at or below its level. A warehouse only
@@ -55,11 +49,11 @@ const countOf = (bands) => Object.values(bands).reduce((total, count) => total +
 export const countLowStock = async (context) =>
   countOf(await countByBand(context, { upToSeq: context.company.lastMoveSeq }));
 
-export async function readLowStock(context, { warehouseId, cursor, limit }) {
-  const reading = await readingAt(context, cursor, Object.keys(BANDS));
+export async function readLowStock(context, { warehouseId, ...paging }) {
+  const reading = await readingAt(context, paging, Object.keys(BANDS));
   const bands = (reading.totals ??= await countByBand(context, reading, warehouseId));
   const page = countOf(bands)
-    ? await pageOfProducts(context, reading, limit, rowOfProduct(reading, warehouseId))
+    ? await pageOfProducts(context, reading, rowOfProduct(reading, warehouseId), FIELDS)
     : NO_ROWS;
   const awaited = await onOrder(
     context,

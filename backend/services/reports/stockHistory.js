@@ -1,7 +1,8 @@
 // Past stock is worked out backwards from what is held now, since the recent past is what people ask for.
 import { sql } from 'kysely';
 import { companyKey, rowsOf } from '../../db/sql.js';
-import { inWarehouse, movesSince } from './productPages.js';
+import { inWarehouse } from './productPages.js';
+import { movesSince } from './reading.js';
 
 /** The value that came in and went out on each day up to `to`. */
 export const valueByDay = ({ db, company }, reading, { warehouseId, to = 'infinity' }) =>

@@ -1,8 +1,10 @@
 import { sql } from 'kysely';
 import { amountsAsText, sum } from '../../../domain/decimal.js';
-import { NO_ROWS, pageOfProducts, readingAt } from './productPages.js';
+import { NO_ROWS, pageOfProducts } from './productPages.js';
+import { readingAt } from './reading.js';
 import { stockOfProduct, valueByDay } from './stockHistory.js';
 
+const QUANTITIES = ['openingQty', 'inQty', 'outQty', 'closingQty'];
 const VALUES = ['openingValue', 'inValue', 'outValue', 'closingValue'];
 
 const movementOfProduct = (reading, { warehouseId, from = '-infinity', to }) => sql`
@@ -16,12 +18,12 @@ const movementOfProduct = (reading, { warehouseId, from = '-infinity', to }) => 
 
 export async function readStockMovement(context, query) {
   const asText = (figures) => amountsAsText(figures, VALUES, context.company.currencyDecimals);
-  const reading = await readingAt(context, query.cursor);
+  const reading = await readingAt(context, query);
   const days = await valueByDay(context, reading, query);
   const isEarlier = ({ date }) => date < (query.from ?? '');
   const period = days.filter((day) => !isEarlier(day));
   const page = days.length
-    ? await pageOfProducts(context, reading, query.limit, movementOfProduct(reading, query))
+    ? await pageOfProducts(context, reading, movementOfProduct(reading, query), [...QUANTITIES, ...VALUES])
     : NO_ROWS;
   return {
     ...page,

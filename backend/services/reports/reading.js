@@ -1,0 +1,42 @@
+// Every step and every page of one reading of a stock report counts the same moves: those up to `upToSeq`.
+import { sql } from 'kysely';
+import { readCursor, writeCursor } from '../../db/paging.js';
+import { companyKey, rowsOf } from '../../db/sql.js';
+
+const PRODUCTS_PER_STEP = 5000;
+const MOVES_PER_STEP = 40_000;
+
+/**
+ * Where a reading stands: the moves that it counts, the row it goes on from, and how far one step may go. The totals
+ * named in `carried` are costly, so they too travel in the cursor.
+ */
+export async function readingAt({ db, company }, { cursor, limit }, carried = []) {
+  const [upToSeq, sortKey, place, ...figures] = cursor
+    ? readCursor(cursor, ['bigint', 'text', 'text', ...carried.map(() => 'numeric')])
+    : [company.lastMoveSeq, '', ''];
+  const totals = cursor && Object.fromEntries(carried.map((name, index) => [name, figures[index]]));
+  const [{ count }] = await rowsOf(
+    db,
+    sql`select count(*) from products where company_id = ${companyKey(company)}`,
+  );
+  const stepSize = Math.min(
+    PRODUCTS_PER_STEP,
+    Math.ceil((MOVES_PER_STEP * (count + 1)) / (company.lastMoveSeq + 1)),
+  );
+  return { upToSeq, sortKey, place, totals, stepSize, limit };
+}
+
+export const cursorAt = ({ upToSeq, totals }, [sortKey, place]) =>
+  writeCursor([upToSeq, sortKey, place, ...Object.values(totals ?? {})]);
+
+/** SQL for the moves that a reading does not count. */
+export const movesSince = (company, { upToSeq }) =>
+  sql`(select * from stock_moves where company_id = ${companyKey(company)} and seq > ${upToSeq} offset 0)`;
+
+/** A column for products: whether the product has any such move. */
+export const movedSince = (company, reading) =>
+  sql`id in (select product_id from ${movesSince(company, reading)} m) as moved_since`;
+
+/** Those of product `p`. Adding 0 keeps the planner on that product's index. */
+export const ownMovesSince = ({ upToSeq }) => sql`(
+  select * from stock_moves where p.moved_since and company_id = p.company_id and product_id = p.id and seq + 0 > ${upToSeq})`;
