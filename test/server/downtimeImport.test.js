@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { existsSync, readFileSync } from 'node:fs';
 import { test } from 'node:test';
+import { badCellsIn } from '../../domain/imports/badCells.js';
 import { Plant } from '../support/plant.js';
 import { startServer } from '../support/server.js';
 
@@ -75,8 +76,8 @@ test(
     const overlapping = [951, 952, 953, 955, 956, 957];
     const { fields } = await plant.refused(422, 'POST /imports/downtimes', fileOf(...lines));
     assert.deepEqual(
-      Object.keys(fields),
-      overlapping.map((row) => `rows.${row}.start`),
+      badCellsIn({ fields }).map(({ row }) => row),
+      overlapping,
     );
 
     await plant.post(
