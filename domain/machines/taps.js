@@ -7,12 +7,12 @@ const TRANSIT = 5000;
 /** The time of a tap by the server's clock, which is never after `now`. */
 export function correctedTap(time, sentAt, now) {
   const gap = now - Date.parse(sentAt);
-  return isoOf(Math.min(Date.parse(time) + (Math.abs(gap) > TRANSIT ? gap : 0), now));
+  return isoOf(Math.min(Date.parse(time) + (gap < 0 || gap > TRANSIT ? gap : 0), now));
 }
 
-/** A new stop with its taps corrected. An end after `sentAt` cannot have been tapped, so such a stop was typed. */
+/** A new stop with its taps corrected. A time after `sentAt` cannot have been tapped, so such a stop was typed. */
 export function withCorrectedTaps({ sentAt, ...stop }, now) {
-  if (!sentAt || Date.parse(stop.end) > Date.parse(sentAt)) return stop;
+  if (!sentAt || Date.parse(stop.end ?? stop.start) > Date.parse(sentAt) + TRANSIT) return stop;
   const corrected = (time) => time && correctedTap(time, sentAt, now);
   return { ...stop, start: corrected(stop.start), end: corrected(stop.end) };
 }

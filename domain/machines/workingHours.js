@@ -30,19 +30,30 @@ export const oldestFirst = (schedules) => [...schedules].sort((a, b) => (a.valid
 export const shiftsOn = (schedules, day) =>
   oldestFirst(schedules).findLast(({ validFrom }) => validFrom <= day)?.shifts ?? ROUND_THE_CLOCK;
 
-/** A machine's working time around a period. A night shift follows the hours in force on the day it begins. */
-export function workingTime(schedules, period) {
-  const coming = oldestFirst(schedules).reverse();
+/** The wall days on which each schedule's shifts begin, from the eve of a period to its end. */
+function termsOf(schedules, { wall }) {
+  const starts = oldestFirst(schedules).map(({ validFrom, shifts }) => ({ start: wallMidnight(validFrom), shifts }));
+  const terms = [{ start: -Infinity }, ...starts].map((term, index) => ({ ...term, end: starts[index]?.start ?? Infinity }));
+  return clipped(terms, [{ start: wall.start - DAY, end: wall.end }]);
+}
+
+/** About how many shifts `workingTime` has to lay out. */
+export const shiftCount = (schedules, period) =>
+  termsOf(schedules, period).filter(({ shifts }) => shifts).reduce((count, { start, end, shifts }) => count + Math.max(1, shifts.length / WEEKDAYS.length) * ((end - start) / DAY), 0);
+
+function shiftsDuring(term) {
+  if (!term.shifts) return [term];
+  const week = weekOf(term.shifts);
   const shifts = [];
-  let week = weekOf(ROUND_THE_CLOCK);
-  for (let midnight = period.wall.start - DAY; midnight < period.wall.end; midnight += DAY) {
-    while (coming.length && wallMidnight(coming[coming.length - 1].validFrom) <= midnight)
-      week = weekOf(coming.pop().shifts);
+  for (let midnight = term.start; midnight < term.end; midnight += DAY) {
     for (const { start, end } of week.get(new Date(midnight).getUTCDay() || 7) ?? [])
       shifts.push({ start: midnight + start, end: midnight + end });
   }
-  return period.whenClockShows(merged(shifts));
+  return shifts;
 }
+
+/** A machine's working time around a period. A night shift follows the hours in force on the day it begins. */
+export const workingTime = (schedules, period) => period.whenClockShows(merged(termsOf(schedules, period).flatMap(shiftsDuring)));
 
 /** Shifts as people give them: `{start, end, days}` for each pair of times. */
 export const patternsOf = (shifts) =>

@@ -12,7 +12,7 @@ export const DOWNTIME_FIGURES = [
   hours('scheduledHours', 'Scheduled', 'Working hours, up to now'),
   hours('plannedHours', 'Planned', 'Planned stops inside working hours'),
   hours('unplannedHours', 'Unplanned', 'Unplanned stops inside working hours'),
-  hours('uptimeHours', 'Uptime', 'Scheduled − planned − unplanned'),
+  { ...hours('uptimeHours', 'Uptime', 'Scheduled − planned − unplanned'), offTable: true },
   { key: 'failures', label: 'Failures', kind: 'count', explain: 'Unplanned stops that began in the period' },
   hours('mtbfHours', 'MTBF', 'Time between failures: uptime ÷ failures'),
   hours('mttrHours', 'MTTR', 'Time to repair: mean of ended failures'),
@@ -28,6 +28,7 @@ export const downtime = {
   period: 'This month',
   columns: [{ key: 'machineName', label: 'Machine' }, ...DOWNTIME_FIGURES],
   charts: [
+    { key: 'machines', title: 'Downtime by machine', kind: 'hours', shape: 'ranked' },
     { key: 'reasons', title: 'Reasons', kind: 'hours', shape: 'ranked', most: 20 },
     {
       key: 'days',
@@ -43,6 +44,6 @@ export const downtime = {
   ],
   opens: ({ machineId, machineName }, { from, to }) => [
     'downtimes',
-    { machineId, from, to, about: machineName },
+    { machineId, from, to, about: [machineName, from && `from ${from}`, to && `to ${to}`].filter(Boolean).join(' ') },
   ],
 };

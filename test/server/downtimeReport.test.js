@@ -74,6 +74,17 @@ test('impossible working hours and periods are refused', async () => {
     await plant.refused(422, `GET /machines/${plant.machine.id}/timeline?${days}`);
 });
 
+test('any period can be asked for, unless it holds millions of shifts', async () => {
+  const plant = await Plant.open(server);
+  await plant.stop('2026-01-05 08:00', '2026-01-05 12:00');
+  const always = '/reports/downtime?from=1900-01-01&to=2199-12-31';
+  assert.equal((await plant.get(always)).totals.downtimeHours, '4.00');
+  assert.equal((await plant.get('/reports/downtime?from=2199-01-01')).totals.scheduledHours, '0.00');
+  const schedules = [{ validFrom: '1900-01-01', shifts: Array(70).fill({ day: 1, start: '08:00', end: '09:00' }) }];
+  for (const name of 'ABCDE') await plant.post('/machines', { name, schedules });
+  assert.match((await plant.refused(422, `GET ${always}`)).message, /too many shifts/);
+});
+
 test('an order runs its machine, and shows the stops inside its run with the hours they cost', async (t) => {
   t.mock.timers.enable({ apis: ['Date'], now: Date.parse('2026-06-01T08:00Z') });
   const wait = (minutes) => t.mock.timers.tick(minutes * 60_000);

@@ -55,6 +55,12 @@ test('sentAt never shifts a typed start, a correction or a plan', async () => {
   assert.deepEqual([planned.start, planned.end], [inMinutes(600), inMinutes(660)]);
 });
 
+test('no clock is wrong enough to put a breakdown in the future or before 1900', async () => {
+  const plant = await Plant.open(server);
+  await plant.refusedStop(422, byFastClock(30), null, sent({}));
+  await plant.refusedStop(422, '1950-01-01 08:00', null, { sentAt: '2199-01-01T08:00:00Z' });
+});
+
 test('a stop begun and ended with no signal is judged whole, so a later stop is not in its way', async () => {
   const plant = await Plant.open(server);
   await plant.stop(inMinutes(-20));

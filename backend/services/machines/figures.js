@@ -6,6 +6,7 @@ import { downtimeOf, hoursOf, stoppedTime, stopsIn } from '../../../domain/machi
 import { periodOf } from '../../../domain/machines/period.js';
 import { DAY, isoOf, lengthOf, spanOf } from '../../../domain/machines/spans.js';
 import { timelineOf } from '../../../domain/machines/timeline.js';
+import { shiftCount } from '../../../domain/machines/workingHours.js';
 import { invalidField } from '../../../domain/refusal.js';
 import { filtered } from '../../db/paging.js';
 import { requireDocument } from '../documents/rows.js';
@@ -16,11 +17,9 @@ import { runsOn } from './status.js';
 import { keptStops, REASON_NAME, stopOf, stopsDuring, withReason } from './stopRows.js';
 
 const LONGEST_TIMELINE_DAYS = 31;
+const MOST_SHIFTS = 2_000_000;
 
-function companyPeriod({ company: { timeZone }, now }, from, to) {
-  if (to < from) throw invalidField('to', 'The period ends before it begins');
-  return periodOf({ from, to, timeZone, now });
-}
+const companyPeriod = ({ company: { timeZone }, now }, from, to) => periodOf({ from, to, timeZone, now });
 
 /** Wider than the period by more than any time zone's offset; the figures do the exact cutting. */
 const around = ({ wall }) => ({ start: wall.start - DAY, end: wall.end + DAY });
@@ -55,7 +54,7 @@ async function firstLoggedDay(context, machineId, to) {
 
 /** With no `from`, the period begins with the log. An archived machine is listed only where it has stops. */
 export async function downtimeReport(context, { machineId, from: givenFrom, to: givenTo }) {
-  const to = givenTo ?? (givenFrom > context.today ? givenFrom : context.today);
+  const to = givenTo < context.today ? givenTo : context.today;
   const from = givenFrom ?? (await firstLoggedDay(context, machineId, to));
   const period = companyPeriod(context, from, to);
   const stopsOf = await stopSpans(context, period, machineId);
@@ -65,6 +64,8 @@ export async function downtimeReport(context, { machineId, from: givenFrom, to: 
   const listed = (await all.execute())
     .map((machine) => ({ ...machine, stops: stopsIn(stopsOf(machine.id), period) }))
     .filter(({ archived, stops }) => !archived || stops.length);
+  if (listed.reduce((count, { schedules }) => count + shiftCount(schedules, period), 0) > MOST_SHIFTS)
+    throw invalidField('from', 'That period holds too many shifts. Choose a shorter one, or one machine.');
   const { each, totals, reasons, days } = downtimeOf(listed, period);
   const rows = listed.map(({ id, name }, index) => ({ machineId: id, machineName: name, ...each[index] }));
   const bars = reasons.map(({ reason, hours, runningSharePct }) => ({
@@ -72,11 +73,13 @@ export async function downtimeReport(context, { machineId, from: givenFrom, to: 
     value: hours,
     note: `${runningSharePct}% so far`,
   }));
-  return { from, to, rows, totals, reasons, charts: { reasons: bars, days } };
+  const worst = rows.map(({ machineName, downtimeHours }) => ({ label: machineName, value: downtimeHours }));
+  return { rows, totals, reasons, charts: { machines: rows.length > 1 ? worst : [], reasons: bars, days } };
 }
 
 export async function machineTimeline(context, id, { from = context.today, to = from }) {
   const { schedules } = await readRecord(context, machines, id);
+  if (to < from) throw invalidField('to', 'The last day is before the first');
   if (Date.parse(to) - Date.parse(from) >= LONGEST_TIMELINE_DAYS * DAY)
     throw invalidField('to', `A timeline covers at most ${LONGEST_TIMELINE_DAYS} days`);
   const period = companyPeriod(context, from, to);

@@ -22,15 +22,9 @@ async function complete(context, { machineId, start, end, reason: typed, kind, n
   if (machine.archived && machineId !== existing?.machineId)
     throw invalidField('machineId', `${machine.name} is archived`);
   const reason = await reasonNamed(context, typed, kind);
-  return {
-    machineId,
-    start: isoOf(start),
-    end: end && isoOf(end),
-    reason: reason.name,
-    reasonId: reason.id,
-    kind: kind ?? reason.kind,
-    note,
-  };
+  const stop = { machineId, start: isoOf(start), end: end && isoOf(end), reason: reason.name, kind: kind ?? reason.kind, note };
+  // An offset or a clock's correction can carry a time out of the years that are allowed.
+  return { ...validate(stopSchema, stop), reasonId: reason.id };
 }
 
 function checkTimes(stop, now) {
@@ -113,7 +107,7 @@ const endOfTap = (row, { end, sentAt }, now) => notJustBefore(correctedTap(end, 
 export async function updateStop(context, id, body) {
   const row = await requireStopRow(context, id);
   const { end, sentAt } = validate(sentStopSchema, { ...stopOf(row), ...body });
-  if (sentAt && hasTaken(row, end)) return stopOf(row);
+  if (sentAt && hasTaken(row, end)) return correct(context, row, { ...body, end: stopOf(row).end });
   if (!sentAt || !end || row.end) return correct(context, row, body);
   return correct(context, row, { ...body, end: endOfTap(row, { end, sentAt }, context.now) }, end);
 }

@@ -2,6 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useReducer } from 'react';
 import { timerText, timesText } from '../../../../domain/machines/wording';
 import { capitalized, listed } from '../../../../domain/words';
+import { serverNow } from '../../../api/serverClock';
 import { Button } from '../../../components/Button';
 import { Card, Tappable } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
@@ -15,7 +16,7 @@ import { useColors } from '../../../theme/styles';
 import { RADIUS, SPACE } from '../../../theme/tokens';
 import { KIND_TONES } from './stopSummary';
 
-function Timer({ since, tone }) {
+function Timer({ since, tone, clock }) {
   const [, tick] = useReducer((count) => count + 1, 0);
   const isFocused = useIsFocused();
   useEffect(() => {
@@ -25,13 +26,13 @@ function Timer({ since, tone }) {
   }, [isFocused]);
   return (
     <Text size={20} bold figure tone={tone} role="timer">
-      {timerText(Date.now() - Date.parse(since))}
+      {timerText(clock() - Date.parse(since))}
     </Text>
   );
 }
 
 /** What a machine is busy with or stopped by, and for how long. */
-function Strip({ title, tone, span }) {
+function Strip({ title, tone, span, clock = serverNow }) {
   const strip = { backgroundColor: useColors()[`${tone}Tint`], borderRadius: RADIUS.field, padding: SPACE.m };
   return (
     <Stack style={strip}>
@@ -39,7 +40,7 @@ function Strip({ title, tone, span }) {
         <Text bold grow tone={tone}>
           {title}
         </Text>
-        <Timer since={span.start} tone={tone} />
+        <Timer since={span.start} tone={tone} clock={clock} />
       </Row>
       <Text size={14} tone={tone}>
         {capitalized(timesText(span, useFormat()))}
@@ -75,6 +76,7 @@ export function MachineCard({ machine, onOpen, button }) {
     runs,
     taps,
   } = machine;
+  const isUnsent = taps.some(({ refusal }) => !refusal);
   return (
     <Card style={{ gap: SPACE.s, paddingTop: SPACE.s }}>
       <Tappable onPress={onOpen} style={{ justifyContent: 'center', paddingVertical: SPACE.s }}>
@@ -86,14 +88,14 @@ export function MachineCard({ machine, onOpen, button }) {
           {onOpen && <Icon name="chevron-right" />}
         </Row>
       </Tappable>
-      {stop && <Strip title={stop.reason} tone={KIND_TONES[stop.kind]} span={stop} />}
+      {stop && <Strip title={stop.reason} tone={KIND_TONES[stop.kind]} span={stop} clock={isUnsent ? Date.now : serverNow} />}
       {!stop && runs.map((run) => <Strip key={run.id} title={run.number} tone="success" span={run} />)}
       {stop && runs.length > 0 && (
         <Text size={14} tone="muted">
           Holds up {listed(runs.map(({ number }) => number))}
         </Text>
       )}
-      {taps.some(({ refusal }) => !refusal) && (
+      {isUnsent && (
         <Row>
           <Icon name="cloud-upload-outline" tone="warning" size={16} />
           <Text size={14} tone="warning" grow>

@@ -1,5 +1,4 @@
 import { Card } from '../../../components/Card';
-import { ShowMore, useShownCount } from '../../../components/list/ShowMore';
 import { Waiting } from '../../../components/States';
 import { Text } from '../../../components/Text';
 import { useFormat } from '../../../hooks/useCompany';
@@ -16,7 +15,6 @@ export function OrderStops({ order }) {
   const hasRun = order.machineId && order.startedAt && !order.reversalOfId;
   const read = useRead(hasRun ? `/production-orders/${order.id}/stops` : null, {}, order.endedAt ? {} : LIVE);
   const { items = [], downtimeHours } = read.data ?? {};
-  const shown = useShownCount(items.length);
   if (!hasRun) return null;
   const cost = items.length > 0 && (
     <Text bold figure tone="danger">
@@ -27,14 +25,13 @@ export function OrderStops({ order }) {
     <Card title="Stops during the run" aside={cost}>
       {read.data ? (
         <StopRows
-          stops={items.slice(0, shown.count)}
+          stops={items}
           summaryOf={withCost}
           emptyText="No time was lost to stops."
         />
       ) : (
         <Waiting read={read} />
       )}
-      <ShowMore {...shown} />
     </Card>
   );
 }

@@ -57,6 +57,7 @@ export function PeriodCards({ machine }) {
   const day = date.safeParse(typedDay).data ?? today;
   const from = length === 1 ? day : shiftDay(day, 1 - getISODay(parseISO(day)));
   const to = shiftDay(from, length - 1);
+  const about = `${length === 1 ? '' : 'Week of '}${format.date(from)}`;
   const read = useRead(`/machines/${machine.id}/timeline`, { from, to }, LIVE);
 
   function showDay(picked) {
@@ -81,14 +82,14 @@ export function PeriodCards({ machine }) {
         <Card
           title="Figures"
           aside={
-            <Text size={14} tone="muted">{`${length === 1 ? '' : 'Week of '}${format.date(from)}`}</Text>
+            <Text size={14} tone="muted">{about}</Text>
           }
         >
           <Figures figures={read.data.figures} />
         </Card>
       )}
       <StopsCard
-        title="Log"
+        title="Log" about={about}
         machine={machine}
         filters={{ from, to, status: 'begun' }}
         emptyText={`No stops ${length === 1 ? 'on this day' : 'in this week'}.`}

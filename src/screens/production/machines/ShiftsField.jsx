@@ -65,7 +65,6 @@ function Shift({ pattern, onChange, onRemove }) {
       <Days days={days} onChange={(chosen) => onChange({ ...pattern, days: chosen })} />
       <Row>
         {timeBox('start')}
-        <Text tone="muted">–</Text>
         {timeBox('end')}
       </Row>
     </Stack>

@@ -1,7 +1,9 @@
+import { downtimesImport } from '../../../../domain/imports/downtimes';
 import { machineSchema, reasonSchema, stopSchema } from '../../../../domain/machines/schemas';
 import { capitalized } from '../../../../domain/words';
 import { Card } from '../../../components/Card';
 import { SegmentsField, SwitchField, TextField } from '../../../components/form/Fields';
+import { importAction } from '../../master/import/importAction';
 import { masterScreens, statusChips } from '../../shared/describe';
 import { BoardScreen } from './BoardScreen';
 import { MachineFields } from './MachineFields';
@@ -28,7 +30,8 @@ const stops = {
   icon: 'engine-off-outline',
   emptyText: 'Tap “Machine stopped” on the board, add a stop here, or import an old log.',
   schema: stopSchema,
-  chips: statusChips(['open', 'coming', 'deleted']),
+  listActions: importAction(downtimesImport),
+  chips: statusChips(['open', 'begun', 'coming', 'deleted']),
   cardOf: (stop, format) => ({
     ...stopSummary(stop, format),
     facts: [

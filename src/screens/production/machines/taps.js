@@ -48,8 +48,8 @@ export async function tapRunningAgain(machine) {
 }
 
 // A sent tap leaves the outbox before the board is read again, and the board must not fall back meanwhile.
-onSent(KIND, (_reply, [item]) => {
-  const withTap = (page) => ({ ...page, items: afterTaps(page.items, [item.stop]) });
+onSent(KIND, (stop, [item]) => {
+  const withTap = (page) => ({ ...page, items: afterTaps(page.items, [stop]) });
   queryClient.setQueriesData(
     { queryKey: ['read', scopeOfItem(item), '/machines'] },
     (data) => data?.pages && { ...data, pages: data.pages.map(withTap) },

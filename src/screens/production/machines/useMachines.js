@@ -1,6 +1,7 @@
 import { useEffect, useMemo } from 'react';
 import { LIMITS } from '../../../../domain/limits';
 import { afterTaps } from '../../../../domain/machines/board';
+import { serverNow } from '../../../api/serverClock';
 import { usePages } from '../../../hooks/useRead';
 import { useOutbox } from '../../../stores/outbox';
 import { isTap } from './taps';
@@ -27,7 +28,7 @@ export function useMachines() {
     const taps = outbox.filter(isTap);
     const waiting = taps.filter(({ refusal }) => !refusal).map(({ stop }) => stop);
     const over = staleSince
-      ? known.flatMap(({ stops }) => stops).filter(({ end }) => Date.parse(end) < Date.now())
+      ? known.flatMap(({ stops }) => stops).filter(({ end }) => Date.parse(end) < serverNow())
       : [];
     return afterTaps(known, [...over, ...waiting]).map((machine) => ({
       ...machine,
