@@ -1,6 +1,6 @@
 import { groupBy } from '../collections.js';
 import { wallMidnight } from './period.js';
-import { DAY, HOUR, merged, MINUTE } from './spans.js';
+import { clipped, DAY, HOUR, merged, MINUTE } from './spans.js';
 
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
@@ -32,14 +32,26 @@ export const shiftsOn = (schedules, day) =>
 
 /** The wall days on which each schedule's shifts begin, from the eve of a period to its end. */
 function termsOf(schedules, { wall }) {
-  const starts = oldestFirst(schedules).map(({ validFrom, shifts }) => ({ start: wallMidnight(validFrom), shifts }));
-  const terms = [{ start: -Infinity }, ...starts].map((term, index) => ({ ...term, end: starts[index]?.start ?? Infinity }));
+  const starts = oldestFirst(schedules).map(({ validFrom, shifts }) => ({
+    start: wallMidnight(validFrom),
+    shifts,
+  }));
+  const terms = [{ start: -Infinity }, ...starts].map((term, index) => ({
+    ...term,
+    end: starts[index]?.start ?? Infinity,
+  }));
   return clipped(terms, [{ start: wall.start - DAY, end: wall.end }]);
 }
 
 /** About how many shifts `workingTime` has to lay out. */
 export const shiftCount = (schedules, period) =>
-  termsOf(schedules, period).filter(({ shifts }) => shifts).reduce((count, { start, end, shifts }) => count + Math.max(1, shifts.length / WEEKDAYS.length) * ((end - start) / DAY), 0);
+  termsOf(schedules, period)
+    .filter(({ shifts }) => shifts)
+    .reduce(
+      (count, { start, end, shifts }) =>
+        count + Math.max(1, shifts.length / WEEKDAYS.length) * ((end - start) / DAY),
+      0,
+    );
 
 function shiftsDuring(term) {
   if (!term.shifts) return [term];
@@ -53,7 +65,8 @@ function shiftsDuring(term) {
 }
 
 /** A machine's working time around a period. A night shift follows the hours in force on the day it begins. */
-export const workingTime = (schedules, period) => period.whenClockShows(merged(termsOf(schedules, period).flatMap(shiftsDuring)));
+export const workingTime = (schedules, period) =>
+  period.whenClockShows(merged(termsOf(schedules, period).flatMap(shiftsDuring)));
 
 /** Shifts as people give them: `{start, end, days}` for each pair of times. */
 export const patternsOf = (shifts) =>

@@ -27,6 +27,7 @@ export const downtime = {
   filters: ['period', 'machineId'],
   period: 'This month',
   columns: [{ key: 'machineName', label: 'Machine' }, ...DOWNTIME_FIGURES],
+  explained: DOWNTIME_FIGURES,
   charts: [
     { key: 'machines', title: 'Downtime by machine', kind: 'hours', shape: 'ranked' },
     { key: 'reasons', title: 'Reasons', kind: 'hours', shape: 'ranked', most: 20 },
@@ -44,6 +45,11 @@ export const downtime = {
   ],
   opens: ({ machineId, machineName }, { from, to }) => [
     'downtimes',
-    { machineId, from, to, about: [machineName, from && `from ${from}`, to && `to ${to}`].filter(Boolean).join(' ') },
+    {
+      machineId,
+      from,
+      to,
+      about: [machineName, from && `from ${from}`, to && `to ${to}`].filter(Boolean).join(' '),
+    },
   ],
 };

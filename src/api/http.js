@@ -1,6 +1,7 @@
 import axios from 'axios';
 import { setOnline } from '../stores/connection';
 import { useSession } from '../stores/session';
+import { noteServerTime } from './serverClock';
 
 export const TIMEOUT_MS = 20_000;
 
@@ -47,6 +48,7 @@ export function createHttp() {
       const isOurs = !response.headers['content-type']?.startsWith('text/html');
       setOnline(isOurs);
       if (!isOurs) throw explain({});
+      noteServerTime(response.headers.date);
       return response.data;
     },
     (failure) => {

@@ -24,7 +24,8 @@ async function timedTap(phone, name) {
   const before = inMinutes(0);
   await phone.tap(name);
   const after = inMinutes(0);
-  return (instant) => assert.ok(before <= instant && instant <= after, `${instant} is not in ${before} – ${after}`);
+  return (instant) =>
+    assert.ok(before <= instant && instant <= after, `${instant} is not in ${before} – ${after}`);
 }
 
 test('a stop is logged offline in two taps and ended in one, and the server gets the times of the taps', async () => {
@@ -78,21 +79,29 @@ test('a refused stop stays on the phone with the reason, and can extend the stop
   await phone.fill({ 'Search, or type a new one': 'Torn belt' });
   await phone.tap('Add “Torn belt” as unplanned');
   await phone.sees(UNSENT);
-  const other = await plant.stop(inMinutes(-30), inMinutes(0));
+  const other = await plant.stop(inMinutes(-30));
 
   await phone.setOffline(false);
-  await phone.sees(/“Torn belt”, since .* was not saved. This overlaps the stop “Breakdown”/, 'Idle');
+  await phone.sees(/“Torn belt”, since .* was not saved. This overlaps the stop “Breakdown”/);
+  await plant.post(`/downtimes/${other.id}/end`);
   await phone.tap('Review');
   await phone.tap('Save');
   await phone.tap('Extend that stop instead');
-  await phone.sees('Down', 'Breakdown');
+  await phone.sees('Machines', 'Down', 'Breakdown');
   await phone.seesNo(/was not saved/);
-  assert.deepEqual((await plant.all('/downtimes')).map(({ start, end }) => [start, end]), [[other.start, null]]);
+  assert.deepEqual(
+    (await plant.all('/downtimes')).map(({ start, end }) => [start, end]),
+    [[other.start, null]],
+  );
 });
 
 test("a past stop is typed in the company's time, corrected and deleted, and the figures follow", async () => {
   const plant = await Plant.open(server, { timeZone: 'Europe/Berlin' });
-  const phone = await open({ as: plant, screen: `machines/view?id=${plant.machine.id}`, timezoneId: 'America/New_York' });
+  const phone = await open({
+    as: plant,
+    screen: `machines/view?id=${plant.machine.id}`,
+    timezoneId: 'America/New_York',
+  });
   await phone.tap('Add a past stop');
   await phone.tap('Reason');
   await phone.tap('Jam');

@@ -80,7 +80,9 @@ test('any period can be asked for, unless it holds millions of shifts', async ()
   const always = '/reports/downtime?from=1900-01-01&to=2199-12-31';
   assert.equal((await plant.get(always)).totals.downtimeHours, '4.00');
   assert.equal((await plant.get('/reports/downtime?from=2199-01-01')).totals.scheduledHours, '0.00');
-  const schedules = [{ validFrom: '1900-01-01', shifts: Array(70).fill({ day: 1, start: '08:00', end: '09:00' }) }];
+  const schedules = [
+    { validFrom: '1900-01-01', shifts: Array(70).fill({ day: 1, start: '08:00', end: '09:00' }) },
+  ];
   for (const name of 'ABCDE') await plant.post('/machines', { name, schedules });
   assert.match((await plant.refused(422, `GET ${always}`)).message, /too many shifts/);
 });

@@ -22,7 +22,14 @@ async function complete(context, { machineId, start, end, reason: typed, kind, n
   if (machine.archived && machineId !== existing?.machineId)
     throw invalidField('machineId', `${machine.name} is archived`);
   const reason = await reasonNamed(context, typed, kind);
-  const stop = { machineId, start: isoOf(start), end: end && isoOf(end), reason: reason.name, kind: kind ?? reason.kind, note };
+  const stop = {
+    machineId,
+    start: isoOf(start),
+    end: end && isoOf(end),
+    reason: reason.name,
+    kind: kind ?? reason.kind,
+    note,
+  };
   // An offset or a clock's correction can carry a time out of the years that are allowed.
   return { ...validate(stopSchema, stop), reasonId: reason.id };
 }

@@ -8,6 +8,7 @@ import { CsvButton, PdfButton } from '../../components/export/ShareButtons';
 import { Facts } from '../../components/Facts';
 import { Row, Stack } from '../../components/Layout';
 import { PagedList } from '../../components/list/PagedList';
+import { ExplainedFigures } from '../../components/report/ExplainedFigures';
 import { printedReport } from '../../components/report/printedReport';
 import { ReportFilters } from '../../components/report/ReportFilters';
 import { ROW_INSET, TableHead, TableRow, TableTotals } from '../../components/report/ReportTable';
@@ -65,7 +66,11 @@ export function ReportScreen({ report, navigation, route }) {
       {hasRows && (
         <>
           <Card title="Totals">
-            <Facts facts={totalFacts(report, data.totals, format)} size={16} />
+            {report.explained ? (
+              <ExplainedFigures columns={report.explained} values={data.totals} />
+            ) : (
+              <Facts facts={totalFacts(report, data.totals, format)} size={16} />
+            )}
           </Card>
           {charts.map((chart) => (
             <ChartCard key={chart.key} chart={chart} plot={data.charts[chart.key]} />

@@ -88,7 +88,14 @@ export function MachineCard({ machine, onOpen, button }) {
           {onOpen && <Icon name="chevron-right" />}
         </Row>
       </Tappable>
-      {stop && <Strip title={stop.reason} tone={KIND_TONES[stop.kind]} span={stop} clock={isUnsent ? Date.now : serverNow} />}
+      {stop && (
+        <Strip
+          title={stop.reason}
+          tone={KIND_TONES[stop.kind]}
+          span={stop}
+          clock={isUnsent ? Date.now : serverNow}
+        />
+      )}
       {!stop && runs.map((run) => <Strip key={run.id} title={run.number} tone="success" span={run} />)}
       {stop && runs.length > 0 && (
         <Text size={14} tone="muted">

@@ -24,11 +24,7 @@ export function OrderStops({ order }) {
   return (
     <Card title="Stops during the run" aside={cost}>
       {read.data ? (
-        <StopRows
-          stops={items}
-          summaryOf={withCost}
-          emptyText="No time was lost to stops."
-        />
+        <StopRows stops={items} summaryOf={withCost} emptyText="No time was lost to stops." />
       ) : (
         <Waiting read={read} />
       )}

@@ -3,13 +3,13 @@ import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { dayOf, shiftDay } from '../../../../domain/dates';
 import { date } from '../../../../domain/fields';
-import { valueText } from '../../../../domain/reports/columns';
 import { DOWNTIME_FIGURES } from '../../../../domain/reports/downtime';
 import { Button, IconButton } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Segments } from '../../../components/Chips';
 import { DateBox } from '../../../components/form/Box';
 import { Row, Stack } from '../../../components/Layout';
+import { ExplainedFigures } from '../../../components/report/ExplainedFigures';
 import { Waiting } from '../../../components/States';
 import { Text } from '../../../components/Text';
 import { useCompany, useFormat, useToday } from '../../../hooks/useCompany';
@@ -22,23 +22,6 @@ const LENGTHS = [
   { value: 1, label: 'Day' },
   { value: 7, label: 'Week' },
 ];
-
-function Figures({ figures }) {
-  const format = useFormat();
-  return DOWNTIME_FIGURES.map(({ key, label, kind, explain }) => (
-    <Stack key={key}>
-      <Row>
-        <Text grow>{label}</Text>
-        <Text bold figure>
-          {valueText(kind, figures[key], format)}
-        </Text>
-      </Row>
-      <Text size={12} tone="muted">
-        {explain}
-      </Text>
-    </Stack>
-  ));
-}
 
 /** Where the log ends before the days on show, as an imported one does, this leads to its last day. */
 function LastStopButton({ machine, from, onPress }) {
@@ -82,14 +65,17 @@ export function PeriodCards({ machine }) {
         <Card
           title="Figures"
           aside={
-            <Text size={14} tone="muted">{about}</Text>
+            <Text size={14} tone="muted">
+              {about}
+            </Text>
           }
         >
-          <Figures figures={read.data.figures} />
+          <ExplainedFigures columns={DOWNTIME_FIGURES} values={read.data.figures} />
         </Card>
       )}
       <StopsCard
-        title="Log" about={about}
+        title="Log"
+        about={about}
         machine={machine}
         filters={{ from, to, status: 'begun' }}
         emptyText={`No stops ${length === 1 ? 'on this day' : 'in this week'}.`}

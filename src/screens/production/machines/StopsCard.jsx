@@ -23,7 +23,12 @@ export function StopRows({ stops, emptyText, summaryOf = stopSummary }) {
       </Text>
     );
   return (
-    <ShownRows items={stops} renderItem={(stop) => <ListRow key={stop.id} {...summaryOf(stop, format)} onPress={opener('downtimes', stop.id)} />} />
+    <ShownRows
+      items={stops}
+      renderItem={(stop) => (
+        <ListRow key={stop.id} {...summaryOf(stop, format)} onPress={opener('downtimes', stop.id)} />
+      )}
+    />
   );
 }
 
@@ -38,7 +43,11 @@ export function StopsCard({ title, about, machine, filters, emptyText, add: { la
     <Card title={title}>
       {pages.items ? <StopRows stops={pages.items} emptyText={emptyText} /> : <Waiting read={pages} />}
       {pages.hasMore && (
-        <Button kind="plain" label="Show them all" onPress={() => navigation.push('downtimes', { ...query, about: dotted(machine.name, about) })} />
+        <Button
+          kind="plain"
+          label="Show them all"
+          onPress={() => navigation.push('downtimes', { ...query, about: dotted(machine.name, about) })}
+        />
       )}
       {!machine.archived && <Button icon="plus" label={label} onPress={openForm} />}
     </Card>
