@@ -35,6 +35,7 @@ const SUITES = {
   domain: { run: () => runTests('domain') },
   server: { run: () => runTests('server') },
   process: { run: () => runTests('process') },
+  faults: { run: () => runTests('faults'), lacks: !findPostgres() && 'PostgreSQL' },
   postgres: { run: onPostgres, lacks: !findPostgres() && 'PostgreSQL' },
   browser: { run: inBrowser, lacks: !findChromium() && 'Chromium' },
   native: { run: () => runTool('jest/bin/jest.js', []) },

@@ -16,12 +16,9 @@ export function scratchFolder() {
   return folder;
 }
 
-/**
- * The server as a process of its own, with `env` as its settings. Rejects with its output if it does not come up.
- * `stop(signal)` resolves to its exit code.
- */
-export async function spawnServer(env, command = [process.execPath, join(ROOT, 'backend/server.js')]) {
-  const [program, ...args] = command;
+const OUR_COMMAND = [process.execPath, join(ROOT, 'backend/server.js')];
+
+function launch(env, [program, ...args]) {
   // Away from the project's folder and environment, so that a developer's own settings never reach it.
   const child = spawn(program, args, {
     cwd: scratchFolder(),
@@ -29,12 +26,32 @@ export async function spawnServer(env, command = [process.execPath, join(ROOT, '
   });
   const kill = () => child.kill('SIGKILL');
   process.prependListener('exit', kill);
-  const server = { pid: child.pid, output: '', hasEnded: false };
-  for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => (server.output += chunk));
-  const ended = once(child, 'close').finally(() => {
-    server.hasEnded = true;
+  const running = { pid: child.pid, output: '', hasEnded: false };
+  for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => (running.output += chunk));
+  running.exitCode = once(child, 'close').then(([code]) => {
+    running.hasEnded = true;
     process.off('exit', kill);
+    return code;
   });
+  running.stop = (signal = 'SIGTERM') => {
+    child.kill(signal);
+    return running.exitCode;
+  };
+  return running;
+}
+
+/** Runs the product's command to its end, with `env` as its settings. */
+export async function runCommand(env, ...args) {
+  const running = launch(env, [...OUR_COMMAND, ...args]);
+  return { code: await running.exitCode, output: running.output };
+}
+
+/**
+ * The server as a process of its own, with `env` as its settings. Rejects with its output if it does not come up.
+ * `stop(signal)` resolves to its exit code.
+ */
+export async function spawnServer(env, command = OUR_COMMAND) {
+  const server = launch(env, command);
 
   async function printed(prefix, from = 0) {
     for (;;) {
@@ -49,10 +66,6 @@ export async function spawnServer(env, command = [process.execPath, join(ROOT, '
   server.signIn = (email) => {
     const from = server.output.length;
     return signInAt(server.url, (address) => printed(`Sign-in code for ${address}: `, from), email);
-  };
-  server.stop = async (signal = 'SIGTERM') => {
-    child.kill(signal);
-    return (await ended)[0];
   };
   return server;
 }

@@ -21,11 +21,11 @@ export async function signInAt(url, codeFor, email = newEmail()) {
  * The real server on an empty database, until the test file ends. Without `smtpUrl`, sign-in codes land in `codes`,
  * by address.
  */
-export async function startServer(settings = {}) {
+export async function startServer(settings = {}, database = emptyDatabase()) {
   const codes = new Map();
   const mailer = { delivery: 'console', sendCode: (email, code) => codes.set(email, code) };
   const { port, runtime, stop } = await serve(
-    await emptyDatabase(),
+    await database,
     { port: 0, host: '127.0.0.1', ...settings },
     settings.smtpUrl ? undefined : mailer,
   );

@@ -14,7 +14,7 @@ const differences = (left, right) =>
 
 const noneOf = (name, faults) => ({ name, ok: faults === 0, expected: '0', actual: String(faults) });
 
-function checksOf({ pools, shelves, layers, numbers, owed, travelling }, moves, journal, decimals) {
+function checksOf({ pools, shelves, layers, days, numbers, owed, travelling }, moves, journal, decimals) {
   const account = (name, key, expected) => {
     const actual = journal.balances.get(key) ?? ZERO;
     const shown = key === 'payable' ? actual.neg() : actual;
@@ -46,6 +46,10 @@ function checksOf({ pools, shelves, layers, numbers, owed, travelling }, moves, 
       'Each balance equals the sum of its moves',
       differences(keyed(shelves, shelfKey, 'qty'), moves.shelfQty) +
         differences(poolQty, moves.poolQty) +
+        differences(
+          keyed(days, ({ date }) => date, 'value'),
+          moves.valueByDay,
+        ) +
         differences(keyed(pools, poolKey, 'value'), moves.poolValue),
     ),
     noneOf('Age layers add up to the quantity held', differences(poolQty, keyed(layers, poolKey, 'qty'))),

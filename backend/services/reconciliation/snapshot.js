@@ -4,8 +4,8 @@ import { inSnapshot, rowsOf } from '../../db/sql.js';
 
 const totalsQuery = (companyId) => sql`
   select last_move_seq, last_entry_seq,
-    (select coalesce(sum(amount - paid - returned), 0) from supplier_invoices
-      where company_id = c.id and not void) as owed,
+    (select coalesce(sum(balance), 0) from supplier_invoices where company_id = c.id and balance > 0)
+      - (select coalesce(sum(amount), 0) from supplier_credits where company_id = c.id) as owed,
     (select coalesce(-sum((select sum(value) from stock_moves where company_id = c.id and source_id = d.id)), 0)
       from documents d
       where company_id = c.id and reversed_by_id is null and reversal_of_id is null
@@ -27,6 +27,8 @@ const queriesFor = (companyId) => ({
   numbers: numbersQuery(companyId),
   pools: sql`select product_id, warehouse_id, qty, value from stock_pools where company_id = ${companyId}`,
   shelves: sql`select product_id, warehouse_id, shelf_id, qty from stock_balances where company_id = ${companyId}`,
+  days: sql`
+    select date, sum(in_value - out_value) as value from stock_days where company_id = ${companyId} group by date`,
   layers: sql`
     select product_id, warehouse_id, sum(qty) as qty, min(qty) as least from stock_layers
     where company_id = ${companyId} group by product_id, warehouse_id`,
