@@ -3,6 +3,9 @@ import { readStored, removeStored, storedKeys, storedSizes, writeStored } from '
 
 const PREFIX = 'cache/';
 
+/** Keys that start with this give way last. */
+export const KEPT_LONGEST = 'lasting/';
+
 // In characters. Rows share AsyncStorage with the outbox, which gets the rest of it.
 const ROOM = { rowLength: 1_000_000, fileLength: 150_000_000 };
 const WRITES_BETWEEN_TRIMS = 20;
@@ -14,11 +17,16 @@ export const readCache = (key) =>
     () => null,
   );
 
+export const cachedKeys = async (start) =>
+  (await storedKeys(PREFIX + start)).map((key) => key.slice(PREFIX.length));
+
+const lasts = ({ key }) => key.startsWith(PREFIX + KEPT_LONGEST);
+
 async function trim(share) {
-  const newestFirst = (await storedSizes(PREFIX)).sort((a, b) => b.savedAt - a.savedAt);
+  const bestFirst = (await storedSizes(PREFIX)).sort((a, b) => lasts(b) - lasts(a) || b.savedAt - a.savedAt);
   const surplus = Object.entries(ROOM).flatMap(([length, room]) => {
     let used = 0;
-    return newestFirst.filter((copy) => copy[length] && (used += copy[length]) > room * share);
+    return bestFirst.filter((copy) => copy[length] && (used += copy[length]) > room * share);
   });
   await removeStored(surplus.map(({ key }) => key));
 }

@@ -1,4 +1,7 @@
+import { outboxItems } from '../stores/outbox';
 import { api } from './client';
+import { queueDeletion } from './drafts';
+import { refreshMasterLists } from './masterLists';
 import { refreshReads } from './queries';
 
 async function written(request) {
@@ -19,9 +22,18 @@ async function create(entity, record) {
 
 /** A record has its id from the start, and a `version` once the server has it. */
 export const saveRecord = (entity, record) =>
-  written(record.version ? api.put(`/${entity}/${record.id}`, record) : create(entity, record));
+  written(record.version ? api.put(`/${entity}/${record.id}`, record) : create(entity, record)).finally(
+    refreshMasterLists,
+  );
 
-export const deleteRecord = (entity, { id }) => written(api.delete(`/${entity}/${id}`));
+// An earlier try arrived after all, or someone else got there first.
+const unlessGone = (error) => error.code === 'not_found' || Promise.reject(error);
+
+export function deleteRecord(entity, { id, follows }) {
+  const unsent = outboxItems().find(({ key }) => key === follows);
+  if (unsent) return queueDeletion(unsent);
+  return written(api.delete(`/${entity}/${id}`).catch(unlessGone)).finally(refreshMasterLists);
+}
 
 export const takeAction = (entity, { id, version }, action, input) =>
   written(api.post(`/${entity}/${id}/${action}`, { ...input, version }));

@@ -6,11 +6,13 @@ import { isOnline, setOnline, useConnection } from '../stores/connection';
 import { loadOutbox, rereadItems, useOutbox } from '../stores/outbox';
 import { scopeOf, useSession } from '../stores/session';
 import { publicApi } from './http';
+import { refreshMasterLists } from './masterLists';
 import { queryClient, refreshReads } from './queries';
 import { sendOutbox } from './sync';
 import { renewOnce, storedRefreshToken } from './tokens';
 
 const PROBE_MS = 4000;
+const MASTER_LISTS_MS = 3 * 60_000;
 
 // Only our own server matters, so NetInfo need not ask a third party whether the internet is there.
 NetInfo.configure({ reachabilityShouldRun: () => false });
@@ -21,6 +23,7 @@ const probe = () => isOnline() || publicApi.get('/health', { timeout: PROBE_MS }
 function catchUp() {
   refreshReads();
   sendOutbox();
+  refreshMasterLists();
 }
 
 async function restoreSession() {
@@ -31,10 +34,13 @@ async function restoreSession() {
 
 /** Restores the session, then keeps reads and the outbox in step with it and with the connection. Gives a stop. */
 export function startUp() {
-  const timer = setInterval(() => (isOnline() ? sendOutbox() : probe()), PROBE_MS);
+  const timers = [
+    setInterval(() => (isOnline() ? sendOutbox() : probe()), PROBE_MS),
+    setInterval(refreshMasterLists, MASTER_LISTS_MS),
+  ];
   const appState = AppState.addEventListener('change', (state) => state === 'active' && catchUp());
   const stops = [
-    () => clearInterval(timer),
+    () => timers.forEach((timer) => clearInterval(timer)),
     () => appState.remove(),
     NetInfo.addEventListener(({ isConnected }) => (isConnected === false ? setOnline(false) : probe())),
     useConnection.subscribe(({ online }) => online && catchUp()),
@@ -44,6 +50,7 @@ export function startUp() {
       if (scopeOf(session) === scopeOf(before)) return;
       queryClient.clear();
       loadOutbox();
+      refreshMasterLists();
     }),
   ];
   restoreSession();

@@ -3,6 +3,7 @@ import { inOneTab } from '../platform/tabs';
 import { isOnline } from '../stores/connection';
 import { amendItems, keysOf, outboxItems, removeItems, rereadItems, scopeOfItem } from '../stores/outbox';
 import { api } from './client';
+import { deliverDraft } from './draftDelivery';
 import { refreshReads } from './queries';
 
 const BATCH_SIZE = 500;
@@ -49,7 +50,7 @@ async function isRefusal({ status }) {
 }
 
 async function setAside(batch, { status, code, message, fields }) {
-  if (batch.length === 1 || !FAULTS_OF_ONE_ITEM.includes(status))
+  if (batch.length === 1 || !(fields || FAULTS_OF_ONE_ITEM.includes(status)))
     return amendItems(batch, { refusal: { status, code, message, fields } });
   // One bad item must not take the rest of its batch down with it.
   const half = Math.ceil(batch.length / 2);
@@ -60,7 +61,7 @@ async function setAside(batch, { status, code, message, fields }) {
 async function deliver(batch) {
   let reply;
   try {
-    reply = await api.request(requestFor(batch));
+    reply = await (batch[0].kind === 'draft' ? deliverDraft(batch[0]) : api.request(requestFor(batch)));
   } catch (error) {
     if (await isRefusal(error)) return setAside(batch, error);
     throw error;
@@ -81,6 +82,8 @@ async function deliverAll() {
     failures = 0;
   }
 }
+
+export const sendAgain = (refused) => amendItems(refused, { refusal: undefined });
 
 let sending = false;
 

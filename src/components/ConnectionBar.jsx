@@ -1,27 +1,61 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { formatDistanceToNow } from 'date-fns/formatDistanceToNow';
+import { useEffect, useReducer } from 'react';
+import { useHasLasted } from '../hooks/useHasLasted';
+import { useUnsentWork } from '../hooks/useUnsentWork';
 import { useOnline } from '../stores/connection';
 import { useColors } from '../theme/styles';
 import { SPACE } from '../theme/tokens';
+import { Tappable } from './Card';
 import { Icon } from './Icon';
 import { Row } from './Layout';
+import { dotted } from './list/RecordCard';
 import { Text } from './Text';
 
-/** Says that the server is out of reach, and how old the data on screen is. */
+// With good signal a write is gone at once, and a bar that came and went would move the page under the thumb.
+const UNSENT_AFTER_MS = 5000;
+const AGE_TICK_MS = 60_000;
+
+function useAge(since) {
+  const [, tick] = useReducer((count) => count + 1, 0);
+  useEffect(() => {
+    const timer = since && setInterval(tick, AGE_TICK_MS);
+    return () => clearInterval(timer);
+  }, [since]);
+  return since && formatDistanceToNow(since, { addSuffix: true });
+}
+
+/** Says that the server is out of reach and how old the data on screen is, and leads to any unsent work. */
 export function ConnectionBar({ staleSince }) {
+  const [colors, navigation, route] = [useColors(), useNavigation(), useRoute()];
+  const online = useOnline();
+  const age = useAge(staleSince);
+  const { waiting, refused } = useUnsentWork();
+  const isHeldUp = useHasLasted(waiting > 0, UNSENT_AFTER_MS);
+  if (online && !age && !refused && !isHeldUp) return null;
+
+  const tone = refused ? 'danger' : 'warning';
   const bar = {
-    backgroundColor: useColors().warningTint,
+    backgroundColor: colors[`${tone}Tint`],
+    justifyContent: 'center',
     paddingHorizontal: SPACE.l,
     paddingVertical: SPACE.s,
   };
-  const online = useOnline();
-  if (online && !staleSince) return null;
+  const state = dotted(online ? age && 'Not up to date' : 'Offline', age && `saved ${age}`);
+  const work = dotted(refused && `${refused} refused`, waiting && `${waiting} unsent`);
+  const leadsOn = Boolean(work) && route.name !== 'unsent';
   return (
-    <Row style={bar} accessibilityLiveRegion="polite">
-      <Icon name="cloud-off-outline" tone="warning" size={16} />
-      <Text size={12} tone="warning" grow>
-        {online ? 'Not up to date' : 'Offline'}
-        {staleSince ? ` · saved ${formatDistanceToNow(staleSince, { addSuffix: true })}` : ''}
-      </Text>
-    </Row>
+    <Tappable style={bar} onPress={leadsOn ? () => navigation.push('unsent') : undefined}>
+      <Row accessibilityLiveRegion="polite">
+        <Icon name={state ? 'cloud-off-outline' : 'cloud-upload-outline'} tone={tone} size={16} />
+        <Text size={12} tone={tone} grow>
+          {state || (refused ? 'Needs your attention' : 'Sending')}
+        </Text>
+        <Text size={12} tone={tone} bold>
+          {work}
+        </Text>
+        {leadsOn && <Icon name="chevron-right" tone={tone} size={16} />}
+      </Row>
+    </Tappable>
   );
 }

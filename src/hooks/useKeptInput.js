@@ -1,43 +1,63 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { AppState } from 'react-native';
+import { storeWork } from '../api/cache';
+import { flashError } from '../components/Flashes';
 import { scopeOf, useSession } from '../stores/session';
+import { readStored, removeStored } from '../stores/storage';
 
 const PAUSE_MS = 400;
 
-/** Keeps what is typed into a form on the phone until it is saved, and puts it back when the form opens again. */
-export function useKeptInput(name, form) {
+const lineCount = (values) =>
+  Object.values(values).reduce((count, value) => count + (Array.isArray(value) ? value.length : 0), 0);
+
+/**
+ * Keeps what is typed into a form on the phone until it is saved, and puts it back when the form opens again.
+ * `onRestored` is then called with it.
+ */
+export function useKeptInput(name, form, onRestored) {
   const key = `typed/${useSession(scopeOf)}/${name}`;
   const [restored, setRestored] = useState(false);
   const timer = useRef(null);
+  const edited = useRef(false);
+
+  const restore = useEffectEvent(([kept]) => {
+    if (!kept) return;
+    form.reset(kept, { keepDefaultValues: true });
+    edited.current = true;
+    setRestored(true);
+    onRestored?.(kept);
+  });
 
   useEffect(() => {
-    AsyncStorage.getItem(key).then((kept) => {
-      if (!kept) return;
-      form.reset(JSON.parse(kept), { keepDefaultValues: true });
-      setRestored(true);
-    });
+    readStored([key]).then((stored) => restore(stored));
     function keep() {
+      if (!timer.current) return;
       clearTimeout(timer.current);
       timer.current = null;
-      AsyncStorage.setItem(key, JSON.stringify(form.getValues()));
+      storeWork(key, form.getValues()).catch(flashError);
     }
-    // Only a person's edits carry a type; values that the form fills in by itself are not worth keeping.
-    let edited = false;
-    const subscription = form.watch((_values, { type, name: field }) => {
-      edited = Boolean(field) && (edited || type === 'change');
-      if (edited) timer.current ??= setTimeout(keep, PAUSE_MS);
+    // What a form fills in by itself is not worth keeping. A person's edit carries a type, or adds or removes a line.
+    let lines = lineCount(form.getValues());
+    const subscription = form.watch((values, { type, name: field }) => {
+      const before = lines;
+      lines = lineCount(values);
+      edited.current ||= type === 'change' || Boolean(field && before && Math.abs(lines - before) === 1);
+      if (edited.current) timer.current ??= setTimeout(keep, PAUSE_MS);
     });
+    const appState = AppState.addEventListener('change', keep);
     return () => {
       subscription.unsubscribe();
-      if (timer.current) keep();
+      appState.remove();
+      keep();
     };
   }, [key, form]);
 
   function forget() {
     clearTimeout(timer.current);
     timer.current = null;
+    edited.current = false;
     setRestored(false);
-    return AsyncStorage.removeItem(key);
+    return removeStored([key]);
   }
 
   function discard() {

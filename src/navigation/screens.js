@@ -7,13 +7,16 @@ import { master } from '../screens/master';
 import { production } from '../screens/production';
 import { purchasing } from '../screens/purchasing';
 import { reports } from '../screens/reports';
+import { UnsentScreen } from '../screens/shared/UnsentScreen';
 import { stock } from '../screens/stock';
 
 const GROUPS = { master, stock, purchasing, production, logistics, reports, journal };
 
 export const HOME = { name: 'home', component: HomeScreen, menu: { title: 'Home', icon: 'home-outline' } };
 
-export const SCREENS = [HOME, ...Object.values(GROUPS).flatMap((group) => group.screens)];
+const UNSENT = { name: 'unsent', component: UnsentScreen };
+
+export const SCREENS = [HOME, UNSENT, ...Object.values(GROUPS).flatMap((group) => group.screens)];
 
 export const allowedTo = (role, screens) =>
   screens.filter(({ permission }) => !permission || can(role, permission));

@@ -1,3 +1,4 @@
+import { text } from '../../../domain/fields.js';
 import {
   createRecord,
   deleteRecord,
@@ -9,7 +10,7 @@ import { recordRoutes } from './recordRoutes.js';
 import { listQuery } from './schemas.js';
 
 export const masterRoutes = (master) =>
-  recordRoutes(master, listQuery(master.filters), {
+  recordRoutes(master, listQuery({ ...master.filters, parts: text(16) }), {
     list: (context, query) => listRecords(context, master, query),
     create: (context, body) => createRecord(context, master, body),
     read: (context, id) => readRecord(context, master, id),

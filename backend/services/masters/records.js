@@ -9,6 +9,7 @@ import { resolveReferences } from '../records/references.js';
 import { checkSameCreate, fingerprintOf } from '../records/retries.js';
 import { fromCompany, onRecord, tableFor } from '../records/tables.js';
 import { matchesWords, recordOf, rowOf } from './rows.js';
+import { PART } from './stamps.js';
 
 const rowsIn = (context, master) => fromCompany(context, tableFor(master.entity)).selectAll();
 
@@ -44,6 +45,7 @@ async function uniqueRow(context, master, record) {
 export async function listRecords(context, master, query) {
   const columnOf = (field) => master.derived?.[field]?.(context) ?? field;
   const conditions = Object.keys(master.filters ?? {}).map((field) => [columnOf(field), '=', query[field]]);
+  conditions.push([PART, 'in', query.parts?.split('')]);
   const rows = filtered(rowsIn(context, master), conditions).$if(Boolean(query.q), (all) =>
     all.where(matchesWords('searchText', query.q)),
   );

@@ -13,8 +13,8 @@ import { actionLook } from './ActionSheet';
 import { Effects } from './Effects';
 
 /** A reversed document keeps its status, but being reversed is what a reader needs to see first. */
-export const shownStatus = ({ status, reversedById, reversalOfId }) =>
-  reversedById ? 'reversed' : reversalOfId ? 'reversal' : status;
+export const shownStatus = ({ status, reversedById, reversalOfId, unsentStatus }) =>
+  unsentStatus ?? (reversedById ? 'reversed' : reversalOfId ? 'reversal' : status);
 
 function Lines({ type, document, problems }) {
   const format = useFormat();
@@ -76,7 +76,7 @@ export function DocumentBody({ type, document, refusal }) {
       {Extras && <Extras document={document} />}
       {type.lineSummary && document.lines && <Lines {...{ type, document }} problems={refusal?.fields} />}
       {effects && <Effects effects={effects} Frame={Card} />}
-      <History {...{ type, document }} />
+      {document.createdAt && <History {...{ type, document }} />}
     </>
   );
 }

@@ -3,10 +3,20 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { COLUMN, SPACE } from '../../theme/tokens';
 import { EmptyState, Loading, Waiting } from '../States';
+import { Text } from '../Text';
 
 const Cell = ({ gap, children }) => (
   <View style={[COLUMN, { paddingHorizontal: SPACE.l, paddingBottom: SPACE[gap] }]}>{children}</View>
 );
+
+function Footer({ pages: { items, hasMore, staleSince, isCutShort } }) {
+  if (hasMore) return staleSince ? null : <Loading />;
+  return items && isCutShort ? (
+    <Text size={14} tone="muted" center>
+      That is all on this phone. Connect to see more.
+    </Text>
+  ) : null;
+}
 
 /** The rows of `usePages`, loading more as they scroll. `empty` holds the props of an EmptyState. */
 export function PagedList({ pages, renderItem, keyOf = (item) => item.id, header, empty, gap = 'm' }) {
@@ -23,7 +33,7 @@ export function PagedList({ pages, renderItem, keyOf = (item) => item.id, header
       renderItem={({ item }) => <Cell gap={gap}>{renderItem(item)}</Cell>}
       ListHeaderComponent={header ? <Cell gap="m">{header}</Cell> : null}
       ListEmptyComponent={pages.items ? <EmptyState {...empty} /> : <Waiting read={pages} />}
-      ListFooterComponent={pages.hasMore && !pages.staleSince ? <Loading /> : null}
+      ListFooterComponent={<Footer pages={pages} />}
       onEndReached={pages.loadMore}
       onEndReachedThreshold={2}
       onRefresh={refresh}

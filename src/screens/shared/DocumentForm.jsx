@@ -1,31 +1,57 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Button, OnlineButton } from '../../components/Button';
+import { TIMEOUT_MS } from '../../api/http';
+import { OnlineButton } from '../../components/Button';
 import { actionLook, ActionSheet } from '../../components/document/ActionSheet';
 import { flashDone } from '../../components/Flashes';
 import { FormRefusal, RestoredNotice, SubmitButton } from '../../components/form/FormParts';
 import { Row } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
 import { useToday } from '../../hooks/useCompany';
+import { useDraftSaving } from '../../hooks/useDraftSaving';
+import { isConflict } from './ConflictSheet';
+import { DraftConflictSheet } from './DraftConflictSheet';
+
+// A draft is safe on the phone at once. The form stays this long only to show a refusal beside its fields.
+const DRAFT_WAIT_MS = 3000;
 
 const CURED_BY_TODAY = ['back_dated', 'counted_since', 'future_date', 'locked_date'];
 
 /** Saves a draft, or saves it and goes straight on to its first action. A refusal comes back to the form. */
-export function DocumentForm({ description: type, record, title, form, kept, saveThen }) {
+export function DocumentForm({ description: type, record, title, form, kept }) {
   const navigation = useNavigation();
   const today = useToday();
   const [action] = Object.keys(type.transitions);
   const [draft, setDraft] = useState(null);
+  const [conflict, setConflict] = useState(null);
+  const { save, startOver } = useDraftSaving(type, form, kept);
 
-  const show = ({ id }) => (record ? navigation.goBack() : navigation.replace(`${type.entity}/view`, { id }));
-  const saveDraft = saveThen((saved) => {
-    flashDone('Draft saved');
-    show(saved);
-  });
-  const saveAndAsk = saveThen(setDraft);
+  function show(id) {
+    setConflict(null);
+    if (!navigation.isFocused()) return;
+    if (!id || id === record?.id) navigation.goBack();
+    else navigation.replace(`${type.entity}/view`, { id });
+  }
+  function leave(message) {
+    flashDone(message);
+    show(form.getValues('id'));
+  }
+  const saveThen = (next, waitMs) =>
+    form.submit(async (input) => {
+      try {
+        const saved = await save(input, waitMs);
+        return saved ? next(saved) : leave('Draft saved on this phone');
+      } catch (error) {
+        if (!isConflict(error)) throw error;
+        setConflict(error.item);
+      }
+    });
+  const saveDraft = saveThen(() => leave('Draft saved'), DRAFT_WAIT_MS);
+  const saveAndAsk = saveThen(setDraft, TIMEOUT_MS);
 
   function pointAt(refusal) {
     setDraft(null);
+    startOver();
     form.showRefusal(refusal);
   }
   function retryToday() {
@@ -39,7 +65,7 @@ export function DocumentForm({ description: type, record, title, form, kept, sav
         actionFor={(code) => CURED_BY_TODAY.includes(code) && { label: 'Use today', onPress: retryToday }}
       />
       <Row wrap>
-        <Button grow label="Save draft" onPress={saveDraft} />
+        <SubmitButton kind="tinted" grow label="Save draft" onPress={saveDraft} />
         <SubmitButton
           as={OnlineButton}
           grow
@@ -58,10 +84,13 @@ export function DocumentForm({ description: type, record, title, form, kept, sav
         <ActionSheet
           {...{ type, action }}
           document={draft}
-          onDone={show}
+          onDone={({ id }) => show(id)}
           onRefused={pointAt}
           onClose={() => setDraft(null)}
         />
+      )}
+      {conflict && (
+        <DraftConflictSheet type={type} item={conflict} onSettled={show} onClose={() => setConflict(null)} />
       )}
     </Screen>
   );

@@ -10,15 +10,16 @@ import { Row } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
 import { useCan, useRole } from '../../hooks/useCompany';
 import { useDeletion } from '../../hooks/useDeletion';
-import { useRead } from '../../hooks/useRead';
+import { useRecord } from '../../hooks/useDrafts';
+import { UnsentNotice } from './UnsentNotice';
 
 /** Any document: what it says, what it has posted, and what can be done with it next. */
 export function DocumentScreen({ description: type, navigation, route }) {
   const { entity } = type;
   const { id } = route.params;
   const [can, role] = [useCan(), useRole()];
-  const read = useRead(`/${entity}/${id}`);
-  const document = read.data;
+  const read = useRecord(entity, id);
+  const { data: document, unsent } = read;
   const deletion = useDeletion(entity, document);
   const [asked, setAsked] = useState(null);
   const [refusal, setRefusal] = useState(null);
@@ -35,7 +36,14 @@ export function DocumentScreen({ description: type, navigation, route }) {
 
   const actions = actionsFor(type, document, role).map((action) => {
     const { label, tone, minor } = actionLook(type, action);
-    return { as: OnlineButton, label, tone, minor, onPress: () => setAsked(action) };
+    return {
+      as: OnlineButton,
+      label,
+      tone,
+      minor,
+      disabled: Boolean(unsent),
+      onPress: () => setAsked(action),
+    };
   });
   const followUps = (stands(document) ? (type.followUps?.(document) ?? []) : [])
     .filter((next) => next && can(`write:${next.entity}`))
@@ -72,6 +80,7 @@ export function DocumentScreen({ description: type, navigation, route }) {
         'main',
       )}
     >
+      {unsent && <UnsentNotice type={type} item={unsent} />}
       <DocumentBody
         {...{ type, document }}
         refusal={refusal?.version === document.version ? refusal.error : null}

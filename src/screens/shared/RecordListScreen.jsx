@@ -8,6 +8,7 @@ import { RecordCard } from '../../components/list/RecordCard';
 import { SearchBox } from '../../components/list/SearchBox';
 import { Screen } from '../../components/Screen';
 import { useCan, useFormat } from '../../hooks/useCompany';
+import { useWithDrafts } from '../../hooks/useDrafts';
 import { useOpener } from '../../hooks/useOpener';
 import { usePages } from '../../hooks/useRead';
 import { useSearch } from '../../hooks/useSearch';
@@ -19,7 +20,8 @@ export function RecordListScreen({ description, navigation, route }) {
   const { noun } = ENTITIES[entity];
   const [can, format, opener] = [useCan(), useFormat(), useOpener()];
   const [q, search] = useSearch();
-  const pages = usePages(`/${entity}`, { ...listParams, ...filters, q });
+  const params = { ...listParams, ...filters, q };
+  const pages = useWithDrafts(entity, usePages(`/${entity}`, params), params);
 
   const mayAdd = description.Fields && can(`write:${entity}`);
   const isNarrowed = q || Object.values(filters).some(Boolean);
