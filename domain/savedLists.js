@@ -43,11 +43,12 @@ export function nearWords(records, q) {
 const FILTERS = {
   lines: () => true,
   standing: stands,
+  unplanned: (note) => !note.shipmentId,
   status: (record, statuses) => statuses.split(',').includes(record.status),
   from: (record, day) => record.date >= day,
   to: (record, day) => record.date <= day,
 };
-const FIELD_READ_BY = { lines: 'id', standing: 'id', from: 'date', to: 'date' };
+const FIELD_READ_BY = { lines: 'id', standing: 'id', unplanned: 'id', from: 'date', to: 'date' };
 
 const given = (filters) => Object.entries(filters).filter(([, value]) => value != null && value !== '');
 

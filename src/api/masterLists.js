@@ -10,8 +10,10 @@ import { KEPT_LONGEST, readCache, writeCache } from './cache';
 import { api } from './client';
 import { queryClient } from './queries';
 
-// A stamp does not notice that a borrowed name, such as a product's category, was changed.
-const FETCH_ALL_AFTER_MS = 7 * 24 * 3600 * 1000;
+// Stamps miss what a record borrows: names, such as a product's category, and the status of these short lists.
+const WITH_STATUS = ['machines', 'vehicles'];
+const HOUR_MS = 3600 * 1000;
+const fetchAllAfterMs = (entity) => (WITH_STATUS.includes(entity) ? 1 : 7 * 24) * HOUR_MS;
 
 const keyOf = (scope, name) => `${KEPT_LONGEST}${scope}/${name}`;
 
@@ -41,7 +43,8 @@ export async function savedMasterList(scope, entity) {
   if (!MASTER_LISTS.includes(entity)) return null;
   const [list, check] = await Promise.all([read(scope, entity), read(scope, 'stamps')]);
   if (!list) return null;
-  const isConfirmed = check && !changedParts(check.data[entity], list.data.stamps).length;
+  const isConfirmed =
+    check && !WITH_STATUS.includes(entity) && !changedParts(check.data[entity], list.data.stamps).length;
   return { records: list.data.records, savedAt: (isConfirmed ? check : list).savedAt };
 }
 
@@ -62,9 +65,10 @@ const sorted = (records) =>
 
 async function refreshList(scope, entity, stamps, now) {
   const saved = (await read(scope, entity))?.data;
-  const earlier = now - saved?.startedAt < FETCH_ALL_AFTER_MS ? saved : null;
+  const isRecent = now - saved?.startedAt < fetchAllAfterMs(entity);
+  if (isRecent && !changedParts(stamps, saved.stamps).length) return;
+  const earlier = isRecent && !WITH_STATUS.includes(entity) ? saved : null;
   const parts = changedParts(stamps, earlier?.stamps);
-  if (earlier && !parts.length) return;
   const unchanged = earlier?.records.filter((record) => !parts.includes(partOf(record))) ?? [];
   const records = sorted(unchanged.concat(parts.length ? await fetchParts(scope, entity, parts) : []));
   await keep(scope, entity, { records, stamps, startedAt: earlier?.startedAt ?? now }, now);

@@ -37,10 +37,10 @@ export async function savedReply(scope, path, params) {
 }
 
 async function copyAt(key) {
-  const [, , { limit, ...filters }, shape] = JSON.parse(key);
-  const copy = shape === 'pages' && (await readCache(key));
+  const [, , { limit, ...filters }] = JSON.parse(key);
+  const copy = await readCache(key);
   if (!copy) return [];
-  const { pages } = copy.data;
+  const { pages = [copy.data] } = copy.data;
   const { items, nextCursor, ...beside } = pages[0];
   return {
     filters,

@@ -16,7 +16,8 @@ import { Text } from './Text';
 const UNSENT_AFTER_MS = 5000;
 const AGE_TICK_MS = 60_000;
 
-function useAge(since) {
+/** Such as "5 minutes ago", kept up to date. */
+export function useAge(since) {
   const [, tick] = useReducer((count) => count + 1, 0);
   useEffect(() => {
     const timer = since && setInterval(tick, AGE_TICK_MS);

@@ -7,8 +7,10 @@ import { useCan, useFormat } from '../../hooks/useCompany';
 import { usePages } from '../../hooks/useRead';
 import { useSearch } from '../../hooks/useSearch';
 import { OnlineButton } from '../Button';
+import { useAge } from '../ConnectionBar';
 import { Notice } from '../Notice';
 import { Sheet } from '../Sheet';
+import { Text } from '../Text';
 import { ListRow } from './ListRow';
 import { ListTools, NOTHING_FOUND } from './ListTools';
 import { PagedList } from './PagedList';
@@ -42,6 +44,7 @@ export function RecordPicker({
   const format = useFormat();
   const [q, search] = useSearch();
   const pages = usePages(path, { ...filter, ...(isDocument && { lines: false, standing: true }), q });
+  const age = useAge(pages.staleSince);
 
   function pick(record) {
     onClose();
@@ -58,7 +61,18 @@ export function RecordPicker({
   const none = { icon: 'tray', tone: 'muted', title: `No ${plural(noun)} to choose from` };
 
   return (
-    <Sheet title={title} onClose={onClose} scroll={false}>
+    <Sheet
+      title={title}
+      onClose={onClose}
+      scroll={false}
+      footer={
+        age && (
+          <Text size={12} tone="warning" center>
+            From this phone’s copy, saved {age}
+          </Text>
+        )
+      }
+    >
       <ListTools>
         <SearchBox {...search} label={mayAdd ? 'Search, or type a new one' : 'Search'} autoFocus />
         {mayAdd && isNew ? (
