@@ -83,7 +83,7 @@ export function DocumentScreen({ description: type, navigation, route }) {
       {unsent && <UnsentNotice type={type} item={unsent} />}
       <DocumentBody
         {...{ type, document }}
-        refusal={refusal?.version === document.version ? refusal.error : null}
+        refusal={refusal?.version === document.version ? refusal?.error : null}
       />
       {rowOf(buttons.filter(({ minor }) => minor))}
       {asked && (
