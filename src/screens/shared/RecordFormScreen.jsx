@@ -11,7 +11,7 @@ import { useToday } from '../../hooks/useCompany';
 import { useRecord } from '../../hooks/useDrafts';
 import { useKeptInput } from '../../hooks/useKeptInput';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { ConflictSheet } from './ConflictSheet';
+import { ConflictSheet, isConflict } from './ConflictSheet';
 
 function RecordForm({ description, Layout, record, params, title }) {
   const { entity, schema, blank } = description;
