@@ -138,6 +138,7 @@ const REFUSED = {
     xlsx({ rows: [HEADER, ['A', 'A', 'pc', { type: 'e', value: '#N/A' }]] }),
     /weight kg: .* #N\/A/,
   ],
+  'an essay in a cell': [xlsx({ rows: [HEADER, ['A', 'A'.repeat(30_000), 'pc']] }), /name: .* too long/],
   'two sheets of products': [xlsx(SHEET, { ...SHEET, name: 'More' }), /“Products” and “More”/],
   'half a workbook': [xlsx(SHEET).subarray(0, 400), /damaged/],
   'an old Excel file': [Buffer.from('d0cf11e0a1b11ae1', 'hex'), /old XLS/],

@@ -33,11 +33,13 @@ export async function findNamed({ db, company }, master, wanted) {
   const keys = distinct(master, wanted).map((record) => ({
     sortKey: sortKeyOf(record[master.namedBy], record[master.uniqueWithin]),
   }));
+  // The limit forces one index lookup a name. A join could go quadratic while statistics lag behind an import.
   const rows = await rowsOf(
     db,
     sql`
-      select r.* from ${tableOf('wanted', keys, { sortKey: 'text' })}
-      join ${sql.table(tableFor(master.entity))} r on r.company_id = ${company.id} and r.sort_key = wanted.sort_key`,
+      select r.* from ${tableOf('wanted', keys, { sortKey: 'text' })}, lateral (
+        select * from ${sql.table(tableFor(master.entity))}
+        where company_id = ${company.id} and sort_key = wanted.sort_key limit 1) r`,
   );
   return lookupOf(master, rows.map(recordOf));
 }

@@ -1,5 +1,5 @@
-// The parts of an XLSX file, read as they stream past. The readers on npm build the whole grid that a file claims,
-// and drop the number formats that hold a code's leading zeros.
+// The parts of an XLSX file, read as they stream past. Reading a sheet as a grid would fill whatever range it
+// claims, and lose the number formats that hold a code's leading zeros.
 import { posix } from 'node:path';
 import AdmZip from 'adm-zip';
 import { Parser } from 'saxen';
@@ -12,11 +12,12 @@ const unescaped = (text) =>
   text.replace(/_x([0-9A-F]{4})_/g, (_, code) => String.fromCharCode(parseInt(code, 16)));
 
 /** Calls `open[tag](attributes)` and `close[tag](text)` through an XML part, until `isDone()`. */
-function walk(xml, { open = {}, close = {}, isDone }) {
+function walk(xml, { open = {}, close = {}, isDone }, allowance) {
   const [onOpen, onClose] = [open, close].map((handlers) => new Map(Object.entries(handlers)));
   const parser = new Parser();
   let text = '';
   parser.on('openTag', (tag, attributes, decode) => {
+    allowance.xmlElements(1);
     text = '';
     onOpen.get(withoutPrefix(tag))?.(attributes(), decode);
   });
@@ -46,12 +47,9 @@ function linksOf(read) {
   return new Map(links.flatMap(({ id, type, path }) => [id, type].map((key) => [key, path])));
 }
 
-function sharedStrings(read, path, allowance) {
+function sharedStrings(read, path) {
   const [strings, runs] = [[], stringRuns()];
-  function si() {
-    allowance.cells(1);
-    strings.push(runs.take());
-  }
+  const si = () => strings.push(runs.take().trim());
   if (path) read(path, { close: { ...runs.close, si } });
   return strings;
 }
@@ -75,14 +73,14 @@ export function openWorkbook(bytes, allowance) {
     const entry = zip.getEntry(path);
     // Unzipping stops at the size that an entry declares.
     allowance.unzippedBytes(entry.header.size);
-    walk(entry.getData().toString(), handlers);
+    walk(entry.getData().toString(), handlers, allowance);
   }
 
   const paths = linksOf(read);
   const workbook = {
     read,
     sheets: [],
-    strings: sharedStrings(read, paths.get('sharedStrings'), allowance),
+    strings: sharedStrings(read, paths.get('sharedStrings')),
     formats: numberFormats(read, paths.get('styles')),
   };
   function sheet({ name, state = 'visible', ...others }, decode) {

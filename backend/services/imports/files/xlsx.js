@@ -8,6 +8,7 @@ import { openWorkbook, stringRuns } from './workbook.js';
 const SPREADSHEET_DIGITS = 15;
 const NUMBER = /^-?\d{1,30}(\.\d{1,40})?(e[-+]?\d{1,3})?$/i;
 const PADDED_CODE = /^0[-0 \\]{1,60}$/;
+const LONGEST_TEXT = 2000;
 const DAY_SECONDS = 86_400;
 
 function timeCell(days, { date1904 }) {
@@ -32,6 +33,8 @@ function cellOf({ type = 'n', style = 0, value = '', hasFormula }, workbook) {
     };
   if (type === 'b') return { text: value === '1' ? 'TRUE' : 'FALSE' };
   const text = (type === 's' && value ? workbook.strings[value] : value).trim();
+  // Any number of cells can share one long string.
+  if (text.length > LONGEST_TEXT) return { text: '', problem: 'This text is too long' };
   return text ? { text } : undefined;
 }
 

@@ -50,6 +50,7 @@ function Steps({ kind, job, made }) {
   return (
     <>
       {error && <FileRefusal error={error} />}
+      {preview && !error && <Notice>Check what was read. Nothing is saved until you import.</Notice>}
       {preview ? (
         <>
           <Outcome kind={kind} file={file} outcome={preview} />
