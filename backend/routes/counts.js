@@ -30,10 +30,7 @@ const route = (method, path, details) => ({
 const reading = (read) => async (context, input) =>
   read(context, await requireCount(context, input.id), input.query);
 const changing = (change) => async (context, input) =>
-  presentCount(
-    context,
-    await change(context, await requireCount(context, input.id), input.body, input.query),
-  );
+  presentCount(context, await change(context, await requireCount(context, input.id), input.body));
 
 function closingRoutes(action) {
   const [doing, preview] = actionRoutes(stockCounts, action);
@@ -44,7 +41,7 @@ function closingRoutes(action) {
 
 async function sheetFile(context, count) {
   const { lines } = await presentCount(context, count);
-  return csvFile(`${count.number}-sheet`, sheetColumns(context, count), [lines]);
+  return csvFile(`${count.number}-sheet`, sheetColumns(count), [lines]);
 }
 
 async function reviewOrFile(context, count, query) {

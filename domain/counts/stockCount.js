@@ -1,3 +1,4 @@
+import { startOfMinute } from 'date-fns/startOfMinute';
 import { z } from 'zod';
 import { choice, date, flag, id, instant, list, notNegative, optional, text } from '../fields.js';
 import { LIMITS } from '../limits.js';
@@ -44,6 +45,21 @@ export const entriesSchema = z.object({
   entries: list(entry, { least: 1, most: LIMITS.countLines, noun: 'figure' }),
 });
 
+export const foundGoodsSchema = z.object({ ...PLACE, qty: notNegative });
+
+/** People give the time to the minute, so the minute of the freeze will do. */
+export const paperTimeSchema = ({ frozenAt }) =>
+  z.object({
+    countedAt: instant.refine(
+      (time) => Date.parse(time) >= startOfMinute(frozenAt),
+      'That is before this count was opened',
+    ),
+  });
+
+const note = text(500);
+
+export const remarksSchema = z.object({ note: optional(note), unitCost: optional(notNegative) });
+
 export const resolutionSchema = z
   .object({
     ...PLACE,
@@ -51,11 +67,11 @@ export const resolutionSchema = z
     entryId: id.optional().describe('The entry whose time qty keeps, where the figure alone does not tell'),
     recount: flag.optional(),
     unitCost: notNegative.nullish(),
-    note: z.union([text(500), z.literal('').transform(() => null)]).nullish(),
+    note: z.union([note, z.literal('').transform(() => null)]).nullish(),
   })
   .refine(({ qty, recount }) => !(qty && recount), 'Give either a quantity or a recount, not both')
   .refine(
-    ({ qty, recount, unitCost, note }) => qty || recount || unitCost !== undefined || note !== undefined,
+    (given) => given.qty || given.recount || 'unitCost' in given || 'note' in given,
     'Give a quantity, a recount, a unit cost or a note',
   );
 

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { Bakery } from '../support/bakery.js';
 import { Company } from '../support/company.js';
 import { Count, countOf, stopClock } from '../support/count.js';
 import { startServer } from '../support/server.js';
@@ -217,4 +218,13 @@ test('a cancelled count posts nothing and frees its goods for another', async ()
   assert.equal((await company.post(`${count.path}/cancel`)).status, 'cancelled');
   await count.refused(409, 'finalize');
   assert.equal((await Count.open(company)).lines[0].systemQty, '10');
+});
+
+test('a component of a production order in progress carries a caution', async () => {
+  const bakery = await Bakery.open(server);
+  await bakery.opening(bakery.flour, 20, 1);
+  await bakery.started(10);
+  const count = await Count.open(bakery);
+  await count.enter(bakery.flour, 15);
+  assert.deepEqual((await count.read('/review')).rows[0].cautions, ['in_production']);
 });

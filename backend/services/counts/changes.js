@@ -31,10 +31,13 @@ async function countingAids({ db, company }, places) {
   return indexBy(products);
 }
 
-/** `since` in the reply marks this moment: the count's version and the company's last move. */
+/** `since` in the reply is the count's version and the company's last move. A closed count has no lines to count. */
 export async function changesTo(context, count, { since, cursor }) {
   const { db, company } = context;
-  const places = db.selectFrom(placesSince(company, count, since).as('place')).selectAll();
+  const places = db
+    .selectFrom(placesSince(company, count, since).as('place'))
+    .selectAll()
+    .where(sql.lit(count.status === 'open'));
   const order = { keys: { productId: 'uuid', shelfId: 'uuid' } };
   const { items, nextCursor } = await pageOf(places, order, { cursor, limit: LINES_PER_PAGE });
   const aids = await countingAids(context, items);

@@ -1,5 +1,5 @@
 // The count sheet as a file: out with an empty column, and back in with that column filled.
-import { placeKey, seesFigures } from '../../../domain/counts/stockCount.js';
+import { placeKey } from '../../../domain/counts/stockCount.js';
 import { notNegative } from '../../../domain/fields.js';
 import { refuseBadCells } from '../../../domain/imports/badCells.js';
 import { openingStockImport } from '../../../domain/imports/openingStock.js';
@@ -32,10 +32,11 @@ const LINE_LABELS = {
   productUnit: 'Unit',
 };
 
-export const sheetColumns = ({ user }, count) =>
+/** The sheet is for the counters, so a blind count's has no expected figures whoever asks for it. */
+export const sheetColumns = (count) =>
   columnsOf({
     ...LINE_LABELS,
-    ...(seesFigures(count, user.role) && { bookQty: 'Expected' }),
+    ...(!count.blind && { bookQty: 'Expected' }),
     toFillIn: 'Counted',
   });
 

@@ -1,0 +1,169 @@
+// The phone's copy of an open count. It is kept in blocks, so that storing one line's change does not store them all.
+import { LineList } from '../../domain/counts/lineList';
+import { placeKey } from '../../domain/counts/stockCount';
+import { enqueue } from '../stores/outbox';
+import { currentScope, useSession } from '../stores/session';
+import { readCache, writeCache } from './cache';
+import { api } from './client';
+import { newId } from './ids';
+import { queryClient, refreshReads } from './queries';
+import { onSent } from './sync';
+
+const ENTRY = 'count-entry';
+const LINES_PER_BLOCK = 500;
+
+const FIELDS = (
+  'productId productCode productName productUnit barcode conversions shelfId shelfCode revision state ' +
+  'countedQty countedAt countedByEmail rivals note bookQty expectedQty difference unitCost'
+).split(' ');
+
+// Neighbours share their shelf, unit and state, so a line is stored as a row with this in place of each repeat.
+const DITTO = 0;
+
+const packed = (lines) =>
+  lines.map((line, index) =>
+    FIELDS.map((field) => (index && line[field] === lines[index - 1][field] ? DITTO : line[field])),
+  );
+
+function unpacked(rows) {
+  let line = {};
+  return rows.map((row) => {
+    line = { ...line };
+    row.forEach((value, index) => value !== DITTO && (line[FIELDS[index]] = value));
+    return line;
+  });
+}
+
+class CountCopy {
+  list = new LineList();
+  /** The count without its lines, once they have all arrived. */
+  count;
+  savedAt;
+  /** Moves on whenever there is something new to draw. */
+  edition = 0;
+
+  #since;
+  #blocks = [];
+  #blockOf = new Map();
+  #listeners = new Set();
+  #refreshing;
+
+  constructor(id, cacheKey) {
+    Object.assign(this, { id, cacheKey, path: `/stock-counts/${id}` });
+  }
+
+  subscribe = (listener) => {
+    this.#listeners.add(listener);
+    return () => this.#listeners.delete(listener);
+  };
+
+  /** A copy that has lost a block, or was stored with other fields, is read from the server again. */
+  async restore() {
+    const head = await readCache(this.cacheKey);
+    if (head?.data.fields !== FIELDS.join()) return this;
+    const { count, since, blockCount } = head.data;
+    const blocks = await Promise.all(
+      Array.from({ length: blockCount }, (_, block) => readCache(`${this.cacheKey}/${block}`)),
+    );
+    if (blocks.includes(null)) return this;
+    this.#take(blocks.flatMap(({ data }) => unpacked(data)));
+    this.#since = since;
+    return Object.assign(this, { count, savedAt: head.savedAt });
+  }
+
+  refresh() {
+    this.#refreshing ??= this.#fetchChanges().finally(() => (this.#refreshing = null));
+    return this.#refreshing;
+  }
+
+  /** Takes the lines that a write gave back. */
+  async receive({ lines }) {
+    if (!this.count) return;
+    const blocks = this.#take(lines);
+    this.#announce();
+    await this.#store(blocks);
+  }
+
+  /** Resolves once the entry is safe on the phone. `label` says what it is wherever unsent work is listed. */
+  enter(line, entry, label) {
+    const place = placeKey(line);
+    return enqueue({
+      kind: ENTRY,
+      label,
+      about: `Count ${this.count.number}`,
+      screen: ['stock-counts/view', { id: this.id }],
+      method: 'post',
+      path: `${this.path}/entries`,
+      batchField: 'entries',
+      timed: true,
+      body: { id: newId(), productId: line.productId, shelfId: line.shelfId, ...entry },
+      countId: this.id,
+      place,
+      line: this.list.received(place) ? undefined : line,
+    });
+  }
+
+  async #fetchChanges() {
+    const read = (cursor) => api.get(`${this.path}/changes`, { params: { since: this.#since, cursor } });
+    const pages = [await read()];
+    while (pages.at(-1).nextCursor) pages.push(await read(pages.at(-1).nextCursor));
+    const { lines, since, nextCursor, ...count } = pages[0];
+    this.savedAt = Date.now();
+    if (since === this.#since) return since;
+    const blocks = this.#take(pages.flatMap((page) => page.lines));
+    [this.count, this.#since] = [count, since];
+    this.#announce();
+    await this.#store(blocks);
+    return since;
+  }
+
+  /** Gives the blocks that the lines are kept in. */
+  #take(lines) {
+    this.list.receive(lines);
+    const keys = lines.map(placeKey);
+    for (const key of keys.filter((place) => !this.#blockOf.has(place))) {
+      const block = Math.floor(this.#blockOf.size / LINES_PER_BLOCK);
+      this.#blockOf.set(key, block);
+      (this.#blocks[block] ??= []).push(key);
+    }
+    return new Set(keys.map((key) => this.#blockOf.get(key)));
+  }
+
+  // The head goes last, so that it never claims more than the blocks hold.
+  async #store(blocks) {
+    const head = {
+      fields: FIELDS.join(),
+      count: this.count,
+      since: this.#since,
+      blockCount: this.#blocks.length,
+    };
+    const linesOf = (block) => packed(this.#blocks[block].map(this.list.received));
+    await Promise.all([...blocks].map((block) => writeCache(`${this.cacheKey}/${block}`, linesOf(block))));
+    await writeCache(this.cacheKey, head, this.savedAt);
+  }
+
+  #announce() {
+    this.edition += 1;
+    this.#listeners.forEach((listener) => listener());
+  }
+}
+
+/** The query that holds a count's one copy in memory. What a blind count shows depends on the role. */
+export function countCopyQuery(id) {
+  const cacheKey = `${currentScope()}/${useSession.getState().role}/stock-counts/${id}`;
+  return {
+    queryKey: ['count', cacheKey],
+    queryFn: () => new CountCopy(id, cacheKey).restore(),
+    staleTime: Infinity,
+  };
+}
+
+const receive = async (reply) => (await queryClient.ensureQueryData(countCopyQuery(reply.id))).receive(reply);
+
+// Whichever screen is open: otherwise a line sent on the way past the office would look uncounted back in the aisle.
+onSent(ENTRY, receive);
+
+export async function resolveLine(count, { productId, shelfId }, resolution) {
+  await receive(await api.post(`/stock-counts/${count.id}/resolve`, { productId, shelfId, ...resolution }));
+  refreshReads();
+}

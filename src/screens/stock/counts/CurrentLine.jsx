@@ -1,0 +1,118 @@
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { BASE_UNIT, readTyped, unitsOf } from '../../../../domain/counts/keying';
+import { isCounted } from '../../../../domain/counts/line';
+import { IconButton } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { NumberInput } from '../../../components/form/Box';
+import { Row, Stack } from '../../../components/Layout';
+import { dotted } from '../../../components/list/RecordCard';
+import { Notice } from '../../../components/Notice';
+import { Text } from '../../../components/Text';
+import { useFormat } from '../../../hooks/useCompany';
+import { SPACE } from '../../../theme/tokens';
+import { Progress, progressText } from './Progress';
+
+/** The base unit's field stays in place from line to line, so the keyboard never closes. */
+function Quantities({ counter, line, input }) {
+  const format = useFormat();
+  const { typed, problem } = useStore(counter.store);
+  const units = unitsOf(line);
+  const total = units.length > 1 && readTyped(line, typed).qty;
+  return (
+    <>
+      <Row wrap>
+        {units.map(({ unitId, unitCode }) => (
+          <Stack key={unitId} style={styles.unit}>
+            <NumberInput
+              ref={unitId === BASE_UNIT ? input : undefined}
+              accessibilityLabel={unitId === BASE_UNIT ? 'Counted' : `Counted in ${unitCode}`}
+              suffix={unitCode}
+              value={typed[unitId]}
+              error={problem}
+              onChange={(text) => counter.type(unitId, text)}
+              onSubmitEditing={() => counter.submit(unitId)}
+              submitBehavior="submit"
+              blurOnSubmit={false}
+              selectTextOnFocus={false}
+              autoComplete="off"
+              maxLength={200}
+              style={styles.input}
+            />
+          </Stack>
+        ))}
+      </Row>
+      {units.length > 1 && (
+        <Text size={14} tone="muted">
+          {dotted(
+            total && `Together ${format.qty(total, line.productUnit)}`,
+            ...line.conversions.map(
+              (unit) => `1 ${unit.unitCode} = ${format.qty(unit.factorToBase, line.productUnit)}`,
+            ),
+          )}
+        </Text>
+      )}
+      {problem ? (
+        <Text size={14} tone="danger" accessibilityRole="alert">
+          {problem}
+        </Text>
+      ) : null}
+    </>
+  );
+}
+
+function Standing({ line, onDetails }) {
+  const format = useFormat();
+  if (line.state === 'conflict') {
+    return (
+      <Notice tone="danger" action={{ label: 'Resolve', onPress: onDetails }}>
+        The counters disagree.
+      </Notice>
+    );
+  }
+  if (line.state === 'recount') return <Notice tone="warning">Count this line again.</Notice>;
+  if (!isCounted(line)) return null;
+  const by = line.unsent ? 'on this phone' : `by ${line.countedByEmail}`;
+  return <Notice tone="success">{`Counted ${format.qty(line.countedQty, line.productUnit)} ${by}`}</Notice>;
+}
+
+export function CurrentLine({ counter, line, input, onDetails }) {
+  const format = useFormat();
+  const shelf = counter.list.shelves.get(line.shelfId);
+  return (
+    <Card style={styles.card} role="group" accessibilityLabel="Line to count">
+      <Row>
+        <Text bold tone="action" grow>
+          Shelf {line.shelfCode}
+        </Text>
+        <Text size={14} tone="muted" figure>
+          {progressText(shelf, format)}
+        </Text>
+      </Row>
+      <Progress tally={shelf} />
+      <Row>
+        <Stack grow accessibilityLiveRegion="polite">
+          <Text size={20} bold accessibilityRole="header">
+            {line.productName}
+          </Text>
+          <Text size={14} tone="muted">
+            {dotted(
+              line.productCode,
+              line.bookQty && `Expected ${format.qty(line.bookQty, line.productUnit)}`,
+            )}
+          </Text>
+        </Stack>
+        <IconButton icon="note-edit-outline" label="Note and history" onPress={onDetails} />
+      </Row>
+      <Quantities {...{ counter, line, input }} />
+      <Standing {...{ line, onDetails }} />
+      {line.note ? <Notice icon="note-text-outline">{line.note}</Notice> : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACE.s },
+  unit: { flexGrow: 1, flexBasis: 120 },
+  input: { fontSize: 20 },
+});
