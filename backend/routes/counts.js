@@ -4,14 +4,14 @@ import { choice, id, instant, queryFlag, text } from '../../domain/fields.js';
 import { csvFile } from '../controllers/csv.js';
 import { requireCount } from '../services/counts/access.js';
 import { changesTo } from '../services/counts/changes.js';
-import { presentCount, stockCounts } from '../services/counts/counts.js';
+import { closeCount, presentCount, stockCounts } from '../services/counts/counts.js';
 import { recordEntries } from '../services/counts/entries.js';
 import { listEntries } from '../services/counts/history.js';
 import { resolveLine } from '../services/counts/resolve.js';
 import { reviewCount } from '../services/counts/review.js';
 import { importSheet, sheetColumns, varianceColumns } from '../services/counts/sheet.js';
-import { act } from '../services/documents/actions.js';
 import { createDraft } from '../services/documents/drafts.js';
+import { previewOf } from '../services/documents/effects.js';
 import { listDocuments } from '../services/documents/list.js';
 import { withNames } from '../services/records/names.js';
 import { actionRoutes, documentQuery } from './shared/documentRoutes.js';
@@ -34,9 +34,15 @@ const changing = (change) => async (context, input) =>
 
 function closingRoutes(action) {
   const [doing, preview] = actionRoutes(stockCounts, action);
-  const handle = async (context, input) =>
-    presentCount(context, await act(context, stockCounts, input.id, action, input.body), input.query);
-  return [{ ...doing, query: WITH_LINES, handle }, preview];
+  const close = (context, input) => closeCount(context, input.id, action, input.body);
+  return [
+    {
+      ...doing,
+      query: WITH_LINES,
+      handle: async (context, input) => presentCount(context, await close(context, input), input.query),
+    },
+    { ...preview, handle: (context, input) => previewOf(context, () => close(context, input)) },
+  ];
 }
 
 async function sheetFile(context, count) {

@@ -31,7 +31,7 @@ export const up = (db) =>
       claimed_at timestamptz,
       received_at timestamptz not null,
       fingerprint text,
-      primary key (company_id, count_id, id)
+      primary key (company_id, id)
     );
     create index on count_entries (company_id, count_id, product_id, shelf_id);
 

@@ -2,14 +2,14 @@
 import { sql } from 'kysely';
 import { indexBy } from '../../../domain/collections.js';
 import { pageOf } from '../../db/paging.js';
-import { rowsOf, tableOf } from '../../db/sql.js';
+import { companyKey, rowsOf, tableOf } from '../../db/sql.js';
 import { presentCount } from './counts.js';
 import { loadLines } from './lines.js';
 
 const LINES_PER_PAGE = 2500;
 
 function placesSince(company, count, since) {
-  const lines = sql`select product_id, shelf_id from count_lines where company_id = ${company.id} and count_id = ${count.id}`;
+  const lines = sql`select product_id, shelf_id from count_lines where company_id = ${companyKey(company)} and count_id = ${count.id}`;
   if (!since) return sql`(${lines})`;
   const [version, moveSeq] = since.split('.');
   const revised = Number(version) < count.version ? sql`revision > ${version}::bigint` : false;
@@ -17,7 +17,7 @@ function placesSince(company, count, since) {
     ${lines} and ${revised}
     union
     select line.* from stock_moves m, lateral (${lines} and product_id = m.product_id and shelf_id = m.shelf_id limit 1) line
-    where m.company_id = ${company.id} and m.seq > ${moveSeq} and m.seq <= ${company.lastMoveSeq})`;
+    where m.company_id = ${companyKey(company)} and m.seq > ${moveSeq} and m.seq <= ${company.lastMoveSeq})`;
 }
 
 /** What a counter needs of each product beyond its name: its barcode and its other units. */
@@ -26,7 +26,7 @@ async function countingAids({ db, company }, places) {
     db,
     sql`
       select p.* from ${tableOf('wanted', places, { productId: 'uuid' })}, lateral (
-        select id, barcode, conversions from products where company_id = ${company.id} and id = wanted.product_id limit 1) p`,
+        select id, barcode, conversions from products where company_id = ${companyKey(company)} and id = wanted.product_id limit 1) p`,
   );
   return indexBy(products);
 }

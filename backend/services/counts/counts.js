@@ -1,5 +1,6 @@
 import { seesFigures, stockCount } from '../../../domain/counts/stockCount.js';
 import { id } from '../../../domain/fields.js';
+import { act } from '../documents/actions.js';
 import { present } from '../documents/rows.js';
 import { finalize } from './finalize.js';
 import { freeze, prepareCount } from './freeze.js';
@@ -21,11 +22,23 @@ export const stockCounts = {
   prepare: prepareCount,
   afterSave: freeze,
   present: (context, counts) => counts.map((count) => presentOne(context, count)),
-  actions: { finalize, cancel: ({ company }) => ({ results: { closedSeq: company.lastMoveSeq } }) },
 };
 
-/** A count as the API gives it: with the lines that it comes with or else, unless `lines` is false, all of them. */
+/** A count as the API gives it. Unless `lines` is false, it has the lines that it comes with, or else all of them. */
 export async function presentCount(context, count, { lines = true } = {}) {
-  const shown = count.lines ?? (lines ? await loadLines(context, count) : undefined);
+  const shown = lines ? (count.lines ?? (await loadLines(context, count))) : undefined;
   return present(context, stockCounts, { ...count, lines: shown });
+}
+
+const CLOSINGS = { finalize, cancel: ({ company }) => ({ results: { closedSeq: company.lastMoveSeq } }) };
+
+/** Finalizes or cancels. Gives the count with any lines that this worked out, to save reading them again. */
+export async function closeCount(context, countId, action, input) {
+  let outcome;
+  async function close(...given) {
+    outcome = await CLOSINGS[action](...given);
+    return { results: outcome.results };
+  }
+  const count = await act(context, { ...stockCounts, actions: { [action]: close } }, countId, action, input);
+  return { ...count, lines: outcome?.lines };
 }

@@ -5,7 +5,7 @@ import { timeOfEntry } from '../../../domain/counts/clock.js';
 import { placeKey } from '../../../domain/counts/stockCount.js';
 import { conflict, invalidField, Refusal } from '../../../domain/refusal.js';
 import { listed } from '../../../domain/words.js';
-import { rowsOf, tableOf } from '../../db/sql.js';
+import { companyKey, rowsOf, tableOf } from '../../db/sql.js';
 import { resolveReferences } from '../records/references.js';
 import { fingerprintOf } from '../records/retries.js';
 import { checkOpen } from './access.js';
@@ -23,13 +23,13 @@ function identified({ user }, entry, index) {
   return { ...entry, id: entry.id ?? impliedId, fingerprint, claimedAt, index };
 }
 
-async function withoutRepeats({ db, company }, count, entries) {
+async function withoutRepeats({ db, company }, entries) {
   const stored = await rowsOf(
     db,
     sql`
       select sent.id, earlier.fingerprint from ${tableOf('sent', entries, { id: 'text' })}, lateral (
         select fingerprint from count_entries
-        where (company_id, count_id, id) = (${company.id}, ${count.id}, sent.id::uuid) limit 1) earlier`,
+        where company_id = ${companyKey(company)} and id = sent.id::uuid limit 1) earlier`,
   );
   const seen = indexBy(stored);
   return entries.filter((entry) => {
@@ -44,7 +44,9 @@ async function withoutRepeats({ db, company }, count, entries) {
 }
 
 async function checkFoundGoods(context, count, found) {
-  const entries = Object.fromEntries(found.map((entry) => [entry.index, entry]));
+  const entries = Object.fromEntries(
+    found.map(({ index, productId, shelfId }) => [index, { productId, shelfId }]),
+  );
   const find = await resolveReferences(context, { entries });
   for (const { productId, shelfId, index } of found) {
     const { type, name } = find('products', productId);
@@ -88,8 +90,8 @@ function timed({ user, now }, { frozenAt }, lines, entries, sentAt) {
 
 /** Gives the count with only the lines that the entries are for. */
 export async function recordEntries(context, count, { sentAt, entries: sent }) {
-  const entries = sent.map((entry, index) => identified(context, entry, index));
-  const fresh = await withoutRepeats(context, count, entries);
+  const entries = sent.map((entry, index) => identified(context, { ...entry, countId: count.id }, index));
+  const fresh = await withoutRepeats(context, entries);
   if (!fresh.length) return { ...count, lines: await loadLines(context, count, placesOf(entries)) };
   checkOpen(count);
   const { lines, added } = await linesFor(context, count, entries);

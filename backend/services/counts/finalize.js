@@ -29,7 +29,7 @@ function checkDate(context, count, lines, date) {
 }
 
 async function zeroUncounted(context, count, lines) {
-  const zero = { kind: 'zero', qty: '0', countedAt: context.now };
+  const zero = { kind: 'zero', qty: '0', countedAt: context.now, countedBy: context.user.id };
   const uncounted = lines.filter(({ state }) => state === 'uncounted');
   const entries = uncounted.map(({ productId, shelfId }) => ({ productId, shelfId, ...zero }));
   await insertEntries(context, count, entries);
@@ -97,6 +97,7 @@ async function postDifferences(context, count, differences, date) {
   return document.id;
 }
 
+/** Gives the `results` to keep with the count, and its `lines` as they end up. */
 export async function finalize(context, count, input) {
   checkSeesFigures(context, count);
   const date = input.date ?? context.today;
@@ -110,6 +111,7 @@ export async function finalize(context, count, input) {
   const differences = lines.filter(isDifferent);
   const adjustmentId = differences.length ? await postDifferences(context, count, differences, date) : null;
   await saveLines(context, count, differences);
+  for (const line of differences) line.revision = count.version + 1;
   await markCounted(context, count, lines.filter(isCounted), date);
-  return { results: { closedSeq, adjustmentId, ...totalsAsText(totalsOf(lines), context.company) } };
+  return { lines, results: { closedSeq, adjustmentId, ...totalsAsText(totalsOf(lines), context.company) } };
 }

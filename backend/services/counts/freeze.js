@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { scopesOverlap, stockCount } from '../../../domain/counts/stockCount.js';
 import { LIMITS } from '../../../domain/limits.js';
 import { conflict, invalidField } from '../../../domain/refusal.js';
-import { isAnyOf, rowsOf, tableOf } from '../../db/sql.js';
+import { companyKey, isAnyOf, rowsOf, tableOf } from '../../db/sql.js';
 import { documentOf } from '../documents/rows.js';
 import { takeNumber } from '../ledger/numbers.js';
 import { withNames } from '../records/names.js';
@@ -33,7 +33,7 @@ async function checkNoSharedLine(context, others, lines) {
         select taken.* from (${lines}) line, lateral (
           select product_id, shelf_id from count_lines
           where (company_id, count_id, product_id, shelf_id)
-            = (${context.company.id}, ${other.id}, line.product_id, line.shelf_id) limit 1) taken
+            = (${companyKey(context.company)}, ${other.id}, line.product_id, line.shelf_id) limit 1) taken
         limit 1`,
     );
     if (shared)
@@ -67,13 +67,13 @@ const inCategories = (company, categoryIds) => sql`
   (select category_id from products where company_id = b.company_id and id = b.product_id) = any(array(
     with recursive within(id) as (
       select unnest(${categoryIds}::uuid[])
-      union select c.id from categories c join within on c.parent_id = within.id where c.company_id = ${company.id}
+      union select c.id from categories c join within on c.parent_id = within.id where c.company_id = ${companyKey(company)}
     )
     select id from within))`;
 
 const stockInScope = (company, { warehouseId, shelfIds, categoryIds }) => sql`
   select product_id, shelf_id, qty from stock_balances b
-  where company_id = ${company.id} and warehouse_id = ${warehouseId} and qty > 0
+  where company_id = ${companyKey(company)} and warehouse_id = ${warehouseId} and qty > 0
     and ${shelfIds.length ? isAnyOf('shelfId', shelfIds) : true}
     and ${categoryIds.length ? inCategories(company, categoryIds) : true}`;
 
@@ -105,12 +105,15 @@ export async function freeze(context, count) {
 /** Adds lines for goods found off the list, each with what its shelf held at the freeze. */
 export async function addFoundLines(context, count, places) {
   const { company } = context;
-  const atPlace = sql`(company_id, product_id, warehouse_id, shelf_id)
-    = (${company.id}, place.product_id, ${count.warehouseId}, place.shelf_id)`;
+  const inWarehouse = sql`company_id = ${companyKey(company)} and warehouse_id = ${count.warehouseId}`;
   const found = sql`
-    select place.*, coalesce((select qty from stock_balances where ${atPlace}), 0)
-      - (select coalesce(sum(qty_base), 0) from stock_moves where ${atPlace} and seq > ${count.frozenSeq}) as qty
-    from ${tableOf('place', places, PLACE_COLUMNS)}`;
+    select product_id, shelf_id, coalesce(sum(qty), 0) as qty from (
+      select place.*, true as is_found, (select qty from stock_balances
+        where ${inWarehouse} and product_id = place.product_id and shelf_id = place.shelf_id)
+      from ${tableOf('place', places, PLACE_COLUMNS)}
+      union all
+      select product_id, shelf_id, false, -qty_base from stock_moves where ${inWarehouse} and seq > ${count.frozenSeq}
+    ) held group by product_id, shelf_id having bool_or(is_found)`;
   await checkNoSharedLine(context, await otherOpenCounts(context, count), found);
   await insertLines(context, count, found);
 }

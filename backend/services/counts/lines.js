@@ -3,14 +3,14 @@ import { groupBy } from '../../../domain/collections.js';
 import { assess, bookQty } from '../../../domain/counts/line.js';
 import { placeKey, seesFigures } from '../../../domain/counts/stockCount.js';
 import { amountText, qtyText } from '../../../domain/decimal.js';
-import { isAnyOf, rowsOf, tableOf } from '../../db/sql.js';
+import { companyKey, isAnyOf, rowsOf, tableOf } from '../../db/sql.js';
 import { happenedAt } from '../ledger/reversal.js';
 
 export const PLACE_COLUMNS = { productId: 'uuid', shelfId: 'uuid' };
 
 /** A count's rows in `table`: all of them, or those of `places`, each found by index. */
 function rowsOfCount(company, count, table, places) {
-  const all = sql`select * from ${sql.table(table)} where company_id = ${company.id} and count_id = ${count.id}`;
+  const all = sql`select * from ${sql.table(table)} where company_id = ${companyKey(company)} and count_id = ${count.id}`;
   if (!places) return sql`(${all})`;
   return sql`(
     select found.* from ${tableOf('wanted', places, PLACE_COLUMNS)},
@@ -37,7 +37,7 @@ const movesQuery = (company, count, places) => sql`
       select reversal_of_id is not null from documents where company_id = m.company_id and id = m.source_id
     ) as is_correction
   from stock_moves m
-  where m.company_id = ${company.id} and m.warehouse_id = ${count.warehouseId}
+  where m.company_id = ${companyKey(company)} and m.warehouse_id = ${count.warehouseId}
     and m.seq > ${count.frozenSeq} and m.seq <= ${count.closedSeq ?? company.lastMoveSeq}
     and ${places ? isAnyOf('m.productId', new Set(places.map((place) => place.productId))) : true}`;
 

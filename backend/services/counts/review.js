@@ -6,7 +6,7 @@ import { placeKey } from '../../../domain/counts/stockCount.js';
 import { amountsAsText, Decimal, ZERO } from '../../../domain/decimal.js';
 import { against, journalLines } from '../../../domain/ledger/entry.js';
 import { readCursor, writeCursor } from '../../db/paging.js';
-import { rowsOf, tableOf } from '../../db/sql.js';
+import { companyKey, rowsOf, tableOf } from '../../db/sql.js';
 import { documentOf } from '../documents/rows.js';
 import { listAccounts } from '../ledger/accounts.js';
 import { lastIncomingMoves } from '../ledger/costs.js';
@@ -25,7 +25,7 @@ async function costsOf(context, { warehouseId }, lines) {
     sql`
       select pool.* from ${tableOf('wanted', pools, POOL_COLUMNS)}, lateral (
         select product_id, qty, value from stock_pools
-        where (company_id, product_id, warehouse_id) = (${context.company.id}, wanted.*) and qty > 0 limit 1) pool`,
+        where (company_id, product_id, warehouse_id) = (${companyKey(context.company)}, wanted.*) and qty > 0 limit 1) pool`,
   );
   const inStock = new Set(held.map(productIdOf));
   const empty = pools.filter(({ productId }) => !inStock.has(productId));
