@@ -17,18 +17,57 @@ function rowsOfCount(company, count, table, places) {
     lateral (${all} and product_id = wanted.product_id and shelf_id = wanted.shelf_id offset 0) found)`;
 }
 
-const linesQuery = (company, count, places) => sql`
-  select l.product_id, l.shelf_id, l.system_qty, l.revision, l.note, l.unit_cost, l.value, l.shelved_qty,
-    p.code as product_code, p.name as product_name, p.base_unit_id, s.code as shelf_code,
-    (select code from units where company_id = p.company_id and id = p.base_unit_id) as product_unit
-  from ${rowsOfCount(company, count, 'count_lines', places)} l,
-    lateral (select * from products where company_id = l.company_id and id = l.product_id limit 1) p,
-    lateral (select * from shelves where company_id = l.company_id and id = l.shelf_id limit 1) s
-  order by s.sort_key, p.sort_key`;
+// Many rows reach us faster as one JSON value. Each is an array of text, so no figure becomes a float.
+async function textRows(db, columns, from, order) {
+  const [{ rows }] = await rowsOf(
+    db,
+    sql`select json_agg(array[${columns}]::text[] order by ${order}) as rows from ${from}`,
+  );
+  return rows ?? [];
+}
 
-const entriesQuery = (company, count, places) => sql`
-  select id, seq, product_id, shelf_id, kind, qty, counted_by, counted_at, claimed_at, received_at
-  from ${rowsOfCount(company, count, 'count_entries', places)} e order by seq`;
+async function readLines({ db, company }, count, places) {
+  const rows = await textRows(
+    db,
+    sql`l.product_id, p.code, p.name, p.base_unit_id, u.code, l.shelf_id, s.code,
+      l.revision, l.system_qty, l.note, l.unit_cost, l.value, l.shelved_qty`,
+    sql`${rowsOfCount(company, count, 'count_lines', places)} l,
+      lateral (select * from products where company_id = l.company_id and id = l.product_id limit 1) p,
+      lateral (select * from units where company_id = l.company_id and id = p.base_unit_id limit 1) u,
+      lateral (select * from shelves where company_id = l.company_id and id = l.shelf_id limit 1) s`,
+    sql`s.sort_key, p.sort_key`,
+  );
+  return rows.map(
+    ([productId, productCode, productName, baseUnitId, productUnit, shelfId, shelfCode, ...own]) => {
+      const [revision, systemQty, note, unitCost, value, shelvedQty] = own;
+      const names = { productId, productCode, productName, baseUnitId, productUnit, shelfId, shelfCode };
+      return Object.assign(names, {
+        revision: Number(revision),
+        systemQty,
+        note,
+        unitCost,
+        value,
+        shelvedQty,
+      });
+    },
+  );
+}
+
+const inMilliseconds = (column) => sql`(extract(epoch from ${sql.ref(column)}) * 1000)::bigint`;
+
+async function readEntries({ db, company }, count, places) {
+  const rows = await textRows(
+    db,
+    sql`id, product_id, shelf_id, kind, qty, counted_by,
+      ${sql.join(['countedAt', 'claimedAt', 'receivedAt'].map(inMilliseconds))}`,
+    sql`${rowsOfCount(company, count, 'count_entries', places)} e`,
+    sql`seq`,
+  );
+  return rows.map(([id, productId, shelfId, kind, qty, countedBy, ...times], seq) => {
+    const [countedAt, claimedAt, receivedAt] = times.map((time) => time && new Date(Number(time)));
+    return { id, seq, productId, shelfId, kind, qty, countedBy, countedAt, claimedAt, receivedAt };
+  });
+}
 
 // A closed count keeps to the moves that it saw, so its report never changes.
 const movesQuery = (company, count, places) => sql`
@@ -42,11 +81,10 @@ const movesQuery = (company, count, places) => sql`
     and ${places ? isAnyOf('m.productId', new Set(places.map((place) => place.productId))) : true}`;
 
 /** A count's lines in shelf order, each with its entries, its moves and what they come to. `places` has no repeats. */
-export async function loadLines({ db, company }, count, places) {
-  const read = (query) => rowsOf(db, query(company, count, places));
-  const lines = await read(linesQuery);
-  const entries = groupBy(await read(entriesQuery), placeKey);
-  const moves = groupBy(await read(movesQuery), placeKey);
+export async function loadLines(context, count, places) {
+  const lines = await readLines(context, count, places);
+  const entries = groupBy(await readEntries(context, count, places), placeKey);
+  const moves = groupBy(await rowsOf(context.db, movesQuery(context.company, count, places)), placeKey);
   for (const line of lines) {
     const key = placeKey(line);
     Object.assign(line, { entries: entries.get(key) ?? [], moves: moves.get(key) ?? [] });
