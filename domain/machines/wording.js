@@ -1,5 +1,5 @@
 // Stops and working hours as people read them. `format` comes from `formatsFor`.
-import { HOUR, MINUTE } from './spans.js';
+import { HOUR, isoOf, MINUTE } from './spans.js';
 import { endsNextDay } from './workingHours.js';
 
 export const DAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
@@ -12,8 +12,15 @@ export function timesText({ start, end }, format) {
   return `${from} – ${isSameDay ? format.time(end) : to}`;
 }
 
+/** Adds the seconds of a time that has any, for where a few of them make the difference. */
+function toTheSecond({ dateTime, time }) {
+  const exact = (show) => (instant) => show(instant) + isoOf(instant).slice(16, 19).replace(':00', '');
+  return { dateTime: exact(dateTime), time: exact(time) };
+}
+
+/** `other` is a stop in the log, or a `row` of the file being imported. */
 export const overlapMessage = (other, format) =>
-  `This overlaps the stop “${other.reason}”, ${timesText(other, format)}`;
+  `This overlaps ${other.row ? `row ${other.row}` : `the stop “${other.reason}”`}, ${timesText(other, toTheSecond(format))}`;
 
 const partsOf = (time) =>
   [time / HOUR, (time % HOUR) / MINUTE, (time % MINUTE) / 1000].map((part) => Math.max(0, Math.floor(part)));
@@ -46,11 +53,12 @@ export function shiftText({ start, end }) {
 
 /** What a correction changed, such as "Reason: Jam → Breakdown". */
 export function changesIn(before, after, format) {
+  const { dateTime } = toTheSecond(format);
   const asText = (value) => value;
   const fields = [
     ['Machine', 'machineName', asText],
-    ['Start', 'start', format.dateTime],
-    ['End', 'end', format.dateTime],
+    ['Start', 'start', dateTime],
+    ['End', 'end', dateTime],
     ['Reason', 'reason', asText],
     ['Kind', 'kind', asText],
     ['Note', 'note', asText],

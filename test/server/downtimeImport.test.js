@@ -4,16 +4,15 @@ import { test } from 'node:test';
 import { badCellsIn } from '../../domain/imports/badCells.js';
 import { Plant } from '../support/plant.js';
 import { startServer } from '../support/server.js';
+import { csv } from '../support/spreadsheets.js';
 
 const server = await startServer();
 
 const BOTTLING_LINE = new URL('../../../shared/data/bottling-line/downtimes.csv', import.meta.url);
 
-const fileOf = (...lines) => Buffer.from(lines.join('\n'));
-
 test('an old log is read in company time, with its machines, reasons and kinds filled in', async () => {
   const plant = await Plant.open(server, { timeZone: 'Europe/Berlin' });
-  const file = fileOf(
+  const file = csv(
     'machine,start,end,reason,kind,note',
     'FILLER,2026-01-05 08:00,2026-01-05 09:00,,,',
     'filler,2026-01-05 08:30,2026-01-05 10:00,cleaning,,Weekly',
@@ -46,14 +45,14 @@ test('every row that breaks a rule of the log is named, and nothing is imported'
   const { fields } = await plant.refused(
     422,
     'POST /imports/downtimes',
-    fileOf(
+    csv(
       'machine,start,end',
       'Filler,2026-01-05 07:00,2026-01-05 09:00',
       'Filler,2026-01-05 11:00,2026-01-05 13:00',
       'Capper,2026-01-05 09:00,2026-01-05 08:00',
       'Capper,2190-01-05 08:00,2190-01-05 09:00',
-      'Capper,2026-01-06 08:00,2026-01-06 09:00',
-      'Capper,2026-01-06 08:00,2026-01-06 09:00',
+      'Capper,2026-01-06 08:00,2026-01-06 09:00:40',
+      'Capper,2026-01-06 08:00,2026-01-06 09:00:40',
     ),
   );
   const logged = 'This overlaps the stop “Breakdown”, 5 Jan 2026, 08:00 – 12:00';
@@ -62,7 +61,7 @@ test('every row that breaks a rule of the log is named, and nothing is imported'
     'rows.3.start': logged,
     'rows.4.end': 'The end must be after the start',
     'rows.5.start': 'Only a planned stop may lie in the future',
-    'rows.7.start': 'This overlaps row 6, 6 Jan 2026, 08:00 – 09:00',
+    'rows.7.start': 'This overlaps row 6, 6 Jan 2026, 08:00 – 09:00:40',
   });
   assert.deepEqual([(await plant.all('/machines')).length, (await plant.all('/downtimes')).length], [1, 1]);
 });
@@ -74,7 +73,7 @@ test(
     const plant = await Plant.open(server);
     const lines = readFileSync(BOTTLING_LINE, 'utf8').split('\n');
     const overlapping = [951, 952, 953, 955, 956, 957];
-    const { fields } = await plant.refused(422, 'POST /imports/downtimes', fileOf(...lines));
+    const { fields } = await plant.refused(422, 'POST /imports/downtimes', csv(...lines));
     assert.deepEqual(
       badCellsIn({ fields }).map(({ row }) => row),
       overlapping,
@@ -82,7 +81,7 @@ test(
 
     await plant.post(
       '/imports/downtimes',
-      fileOf(...lines.filter((_, index) => !overlapping.includes(index + 1))),
+      csv(...lines.filter((_, index) => !overlapping.includes(index + 1))),
     );
     const { totals, charts } = await plant.get('/reports/downtime');
     const { totals: december } = await plant.get('/reports/downtime?from=2022-12-01&to=2022-12-31');

@@ -4,7 +4,7 @@ import { formatsFor } from '../../../domain/format.js';
 import { refuseBadCells } from '../../../domain/imports/badCells.js';
 import { downtimesImport } from '../../../domain/imports/downtimes.js';
 import { overlappingRows, timeProblem } from '../../../domain/machines/log.js';
-import { overlapMessage, timesText } from '../../../domain/machines/wording.js';
+import { overlapMessage } from '../../../domain/machines/wording.js';
 import { counted } from '../../../domain/words.js';
 import { isAnyOf, tableOf } from '../../db/sql.js';
 import { findOrCreate } from '../imports/masters.js';
@@ -41,10 +41,7 @@ function* problemsIn({ company, now }, stops, logged) {
   for (const ofOneMachine of groupBy([...logged, ...sound], ({ machineId }) => machineId).values()) {
     for (const { stop, other } of overlappingRows(ofOneMachine, now)) {
       const column = new Date(stop.start) < new Date(other.start) ? columns.end : columns.start;
-      const message = other.row
-        ? `This overlaps row ${other.row}, ${timesText(other, format)}`
-        : overlapMessage(other, format);
-      yield { row: stop.row, column, message };
+      yield { row: stop.row, column, message: overlapMessage(other, format) };
     }
   }
 }
