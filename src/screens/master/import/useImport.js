@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { refreshMasterLists } from '../../../api/masterLists';
 import { refreshReads } from '../../../api/queries';
 import { pickSpreadsheet, uploadFile } from '../../../api/upload';
 import { flashError } from '../../../components/Flashes';
@@ -8,6 +9,7 @@ const PREVIEW = { dryRun: true, previewRows: 20 };
 
 function refreshAll() {
   refreshReads();
+  refreshMasterLists();
 }
 
 /** One file's way in: chosen, checked by a dry run, then imported. */
