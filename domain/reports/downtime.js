@@ -1,18 +1,22 @@
 const hours = (key, label, explain) => ({ key, label, explain, kind: 'hours' });
 
+/** A step of the calculation, which paper has room for and a phone's table has not. */
+const step = (column) => ({ ...column, offTable: true, onPaper: true });
+
 export const DOWNTIME_FIGURES = [
   {
     key: 'availabilityPct',
     label: 'Availability',
     kind: 'percent',
+    lead: true,
     explain: 'Uptime ÷ (scheduled − planned)',
   },
   hours('downtimeHours', 'Downtime', 'All stop time, in or out of working hours'),
-  { key: 'stops', label: 'Stops', kind: 'count', explain: 'Stops with any time in the period' },
-  hours('scheduledHours', 'Scheduled', 'Working hours, up to now'),
-  hours('plannedHours', 'Planned', 'Planned stops inside working hours'),
-  hours('unplannedHours', 'Unplanned', 'Unplanned stops inside working hours'),
-  { ...hours('uptimeHours', 'Uptime', 'Scheduled − planned − unplanned'), offTable: true },
+  step({ key: 'stops', label: 'Stops', kind: 'count', explain: 'Stops with any time in the period' }),
+  step(hours('scheduledHours', 'Scheduled', 'Working hours, up to now')),
+  step(hours('plannedHours', 'Planned', 'Planned stops inside working hours')),
+  step(hours('unplannedHours', 'Unplanned', 'Unplanned stops inside working hours')),
+  step(hours('uptimeHours', 'Uptime', 'Scheduled − planned − unplanned')),
   { key: 'failures', label: 'Failures', kind: 'count', explain: 'Unplanned stops that began in the period' },
   hours('mtbfHours', 'MTBF', 'Time between failures: uptime ÷ failures'),
   hours('mttrHours', 'MTTR', 'Time to repair: mean of ended failures'),

@@ -1,7 +1,7 @@
 import { LIMITS } from '../../../domain/limits';
 import { rowsByPage } from '../../../domain/pages';
 import { ENTITIES, REFERENCES } from '../../../domain/references';
-import { cellText, hasMoney, isFigure, tableColumns, totalFacts } from '../../../domain/reports/columns';
+import { cellText, hasMoney, isFigure, totalFacts } from '../../../domain/reports/columns';
 import { capitalized } from '../../../domain/words';
 import { api } from '../../api/client';
 import { printedChart } from '../charts/printedChart';
@@ -20,7 +20,7 @@ const filterFacts = (filters, format) =>
 /** Reads every row of a report, and gives the page for a PdfButton. */
 export async function printedReport(report, filters, { currency }, format) {
   const { name, title, charts } = report;
-  const columns = tableColumns(report);
+  const columns = report.columns.filter(({ offTable, onPaper }) => onPaper || !offTable);
   const pageAt = (cursor) =>
     api.get(`/reports/${name}`, { params: { ...filters, cursor, limit: LIMITS.pageSize } });
   const first = await pageAt();

@@ -78,8 +78,11 @@ export function MachineCard({ machine, onOpen, button }) {
   } = machine;
   const isUnsent = taps.some(({ refusal }) => !refusal);
   return (
-    <Card style={{ gap: SPACE.s, paddingTop: SPACE.s }}>
-      <Tappable onPress={onOpen} style={{ justifyContent: 'center', paddingVertical: SPACE.s }}>
+    <Card>
+      <Tappable
+        onPress={onOpen}
+        style={{ justifyContent: 'center', paddingVertical: SPACE.s, marginVertical: -SPACE.s }}
+      >
         <Row>
           <Text size={18} bold grow>
             {name}
