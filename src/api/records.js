@@ -1,8 +1,10 @@
 import { outboxItems } from '../stores/outbox';
+import { currentScope } from '../stores/session';
 import { api } from './client';
 import { queueDeletion } from './drafts';
 import { refreshMasterLists } from './masterLists';
 import { refreshReads } from './queries';
+import { keepReply } from './saved';
 
 async function written(request) {
   const reply = await request;
@@ -35,8 +37,12 @@ export function deleteRecord(entity, { id, follows }) {
   return written(api.delete(`/${entity}/${id}`).catch(unlessGone)).finally(refreshMasterLists);
 }
 
-export const takeAction = (entity, { id, version }, action, input) =>
-  written(api.post(`/${entity}/${id}/${action}`, { ...input, version }));
+export async function takeAction(entity, { id, version }, action, input) {
+  const scope = currentScope();
+  const result = await api.post(`/${entity}/${id}/${action}`, { ...input, version });
+  await written(keepReply(scope, `/${entity}/${result.id}`, result));
+  return result;
+}
 
 export const previewAction = (entity, { id, version }, action, input) =>
   api.post(`/${entity}/${id}/${action}/preview`, { ...input, version });

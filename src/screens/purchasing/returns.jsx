@@ -9,9 +9,7 @@ import { useFilledFrom } from '../../components/form/useFilledFrom';
 import { dotted } from '../../components/list/RecordCard';
 import { Waiting } from '../../components/States';
 import { useFormat } from '../../hooks/useCompany';
-import { goodsReceipts } from '../stock/receipts';
-
-const returnablePath = (receiptId) => `/goods-receipts/${receiptId}/returnable`;
+import { goodsReceipts, returnablePath } from '../stock/receipts';
 
 const lineOf = ({ id, ...goods }) => ({ ...goods, qty: '' });
 

@@ -52,10 +52,10 @@ export function ConflictSheet({
     <>
       {error && <Notice tone="danger">{error.message}</Notice>}
       <Row wrap>
-        {button(isOpen ? 'Use theirs' : 'Discard mine', onTheirs)}
-        {isOpen && isDocument && onNew && button('Keep both', onNew)}
+        {isOpen && button('Use theirs', onTheirs)}
+        {onNew && (isDocument || !isOpen) && button(isOpen ? 'Keep both' : 'Save mine as new', onNew)}
       </Row>
-      {isOpen ? button(mineLabel, onMine, 'main') : onNew && button('Save mine as new', onNew, 'main')}
+      {isOpen ? button(mineLabel, onMine, 'main') : button('Discard mine', onTheirs, 'main')}
     </>
   );
   return (

@@ -11,13 +11,14 @@ import { Screen } from '../../components/Screen';
 import { useCan, useRole } from '../../hooks/useCompany';
 import { useDeletion } from '../../hooks/useDeletion';
 import { useRecord } from '../../hooks/useDrafts';
+import { useOnline } from '../../stores/connection';
 import { UnsentNotice } from './UnsentNotice';
 
 /** Any document: what it says, what it has posted, and what can be done with it next. */
 export function DocumentScreen({ description: type, navigation, route }) {
   const { entity } = type;
   const { id } = route.params;
-  const [can, role] = [useCan(), useRole()];
+  const [can, role, online] = [useCan(), useRole(), useOnline()];
   const read = useRecord(entity, id);
   const { data: document, unsent } = read;
   const deletion = useDeletion(entity, document);
@@ -52,7 +53,8 @@ export function DocumentScreen({ description: type, navigation, route }) {
       minor,
       onPress: () => navigation.push(`${next.entity}/form`, next.params),
     }));
-  const buttons = [...followUps, ...actions];
+  // With no signal every action would say the same, so one stands for all.
+  const buttons = [...followUps, ...(online ? actions : actions.slice(0, 1))];
   const rowOf = (some, firstKind) =>
     some.length > 0 && (
       <Row wrap>

@@ -6,7 +6,7 @@ import { sendAgain, sendOutbox } from '../../api/sync';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Layout';
 import { PagedList } from '../../components/list/PagedList';
-import { dotted, RecordCard } from '../../components/list/RecordCard';
+import { RecordCard } from '../../components/list/RecordCard';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ConfirmSheet } from '../../components/Sheet';
@@ -38,7 +38,8 @@ function UnsentCard({ item, navigation, onDiscard }) {
   return (
     <RecordCard
       title={item.label}
-      subtitle={dotted(isDraft ? aboutDraft(item) : item.about, format.dateTime(item.queuedAt))}
+      subtitle={isDraft ? aboutDraft(item) : item.about}
+      facts={[['Saved', format.dateTime(item.queuedAt)]]}
       status={unsentStatus(item)}
       onPress={screen && !refusal ? () => navigation.push(...screen) : undefined}
     >

@@ -11,6 +11,7 @@ import { useFilledFrom } from '../../components/form/useFilledFrom';
 import { dotted } from '../../components/list/RecordCard';
 import { Waiting } from '../../components/States';
 import { useCan, useFormat } from '../../hooks/useCompany';
+import { useRead } from '../../hooks/useRead';
 
 /** A receipt for everything that is still outstanding on an order. */
 const receiptFor = ({ number, warehouseId, warehouseName, supplierName, lines }) => ({
@@ -81,6 +82,14 @@ function ReceiptFields({ record }) {
   );
 }
 
+export const returnablePath = (receiptId) => `/goods-receipts/${receiptId}/returnable`;
+
+/** Reads what may go back, so that a return from a receipt once seen can be drafted with no signal. */
+function ReadAheadForReturn({ document: { id, status } }) {
+  useRead(useCan()('write:purchase-returns') && status === 'posted' ? returnablePath(id) : null);
+  return null;
+}
+
 export const goodsReceipts = {
   ...goodsReceipt,
   title: 'Goods receipts',
@@ -113,5 +122,6 @@ export const goodsReceipts = {
         `This brings the goods into ${receipt.warehouseName} and raises an invoice from ${receipt.supplierName}.`,
     },
   },
+  Extras: ReadAheadForReturn,
   Fields: ReceiptFields,
 };
