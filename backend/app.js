@@ -14,8 +14,14 @@ import { describeRoutes } from './routes/shared/openapi.js';
 const bodyOptions = { limit: LIMITS.requestBytes, type: () => true };
 const [readJson, readFile] = [express.json(bodyOptions), express.raw(bodyOptions)];
 
-// Upgrading requests would blank the app on plain HTTP over a company's own Wi-Fi.
-const contentSecurityPolicy = { directives: { upgradeInsecureRequests: null } };
+const contentSecurityPolicy = {
+  directives: {
+    // Upgrading requests would blank the app on plain HTTP over a company's own Wi-Fi.
+    upgradeInsecureRequests: null,
+    // The barcode decoder is WebAssembly.
+    scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+  },
+};
 
 /** `runtime` is `{db, signingKey, mailer, settings}`. */
 export function createApp(runtime) {

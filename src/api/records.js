@@ -39,7 +39,9 @@ export function deleteRecord(entity, { id, follows }) {
 
 export async function takeAction(entity, { id, version }, action, input) {
   const scope = currentScope();
-  const result = await api.post(`/${entity}/${id}/${action}`, { ...input, version });
+  // A count's lines reach the phone by a route of their own. Other documents ignore this.
+  const params = { lines: false };
+  const result = await api.post(`/${entity}/${id}/${action}`, { ...input, version }, { params });
   await written(keepReply(scope, `/${entity}/${result.id}`, result));
   return result;
 }

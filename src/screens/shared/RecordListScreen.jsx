@@ -15,7 +15,7 @@ import { useSearch } from '../../hooks/useSearch';
 
 /** The list of any entity. The route's params are the API's filters, and `about` says in words what they select. */
 export function RecordListScreen({ description, navigation, route }) {
-  const { entity, title, icon, emptyText, cardOf, chips, listParams, listActions } = description;
+  const { entity, title, icon, emptyText, cardOf, chips, listParams, listActions, ListHeader } = description;
   const { about, ...filters } = route.params ?? {};
   const { noun } = ENTITIES[entity];
   const [can, format, opener] = [useCan(), useFormat(), useOpener()];
@@ -23,7 +23,7 @@ export function RecordListScreen({ description, navigation, route }) {
   const params = { ...listParams, ...filters, q };
   const pages = useWithDrafts(entity, usePages(`/${entity}`, params), params);
 
-  const mayAdd = description.Fields && can(`write:${entity}`);
+  const mayAdd = (description.Fields ?? description.Form) && can(`write:${entity}`);
   const isNarrowed = q || Object.values(filters).some(Boolean);
   return (
     <Screen
@@ -55,6 +55,7 @@ export function RecordListScreen({ description, navigation, route }) {
       </ListTools>
       <PagedList
         pages={pages}
+        header={ListHeader && pages.items && <ListHeader records={pages.items} />}
         renderItem={(record) => (
           <RecordCard {...cardOf(record, format)} onPress={opener(entity, record.id)} />
         )}

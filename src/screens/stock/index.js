@@ -1,5 +1,6 @@
 import { documentScreens } from '../shared/describe';
 import { adjustments } from './adjustments';
+import { stockCountScreens } from './counts/stockCounts';
 import { MovementHistoryScreen } from './MovementHistoryScreen';
 import { goodsReceipts } from './receipts';
 import { StockByWarehouseScreen } from './StockByWarehouseScreen';
@@ -17,6 +18,7 @@ export const stock = {
     },
     { name: 'stock-moves', component: MovementHistoryScreen, permission: 'read:stock-moves' },
     ...documentScreens(goodsReceipts),
+    ...stockCountScreens,
     ...documentScreens(adjustments),
     ...documentScreens(transfers),
   ],
