@@ -9,6 +9,7 @@ import { Stack } from '../components/Layout';
 import { MenuRow } from '../components/MenuRow';
 import { Text } from '../components/Text';
 import { useLeaving } from '../hooks/useLeaving';
+import { ACCOUNT } from '../screens/account';
 import { scopeOf, useSession } from '../stores/session';
 import { useColors } from '../theme/styles';
 import { SPACE } from '../theme/tokens';
@@ -72,6 +73,7 @@ export function Menu({ navigation, state }) {
         <ScrollView contentContainerStyle={{ padding: SPACE.m }}>
           {rowOf(HOME, { bold: true })}
           {groups.map(groupOf)}
+          {rowOf(ACCOUNT, { bold: true })}
           <MenuRow title="Sign out" icon="logout" onPress={() => leave('Sign out', signOut)} />
         </ScrollView>
       </SafeAreaView>

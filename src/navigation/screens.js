@@ -1,5 +1,6 @@
 // A screen is `{name, component, permission?, props?, menu?}`. Its name is also its address, under /app.
 import { can, menuGroupsOf } from '../../domain/roles';
+import { accountScreens } from '../screens/account';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { journal } from '../screens/journal';
 import { logistics } from '../screens/logistics';
@@ -16,7 +17,12 @@ export const HOME = { name: 'home', component: HomeScreen, menu: { title: 'Home'
 
 const UNSENT = { name: 'unsent', component: UnsentScreen };
 
-export const SCREENS = [HOME, UNSENT, ...Object.values(GROUPS).flatMap((group) => group.screens)];
+export const SCREENS = [
+  HOME,
+  UNSENT,
+  ...accountScreens,
+  ...Object.values(GROUPS).flatMap((group) => group.screens),
+];
 
 export const allowedTo = (role, screens) =>
   screens.filter(({ permission }) => !permission || can(role, permission));

@@ -29,6 +29,7 @@ const TABLE = {
   'account-map': masterList(),
   accounts: masterList(),
 
+  'master-lists': masterList(),
   units: masterList(),
   categories: masterList(),
   warehouses: masterList(),

@@ -1,6 +1,7 @@
 // Hermes cannot list time zones, so they come from a package.
 import zones from '@vvo/tzdb/raw-time-zones.json';
 import { useMemo, useState } from 'react';
+import { withWords } from '../../../domain/savedLists';
 import { searchable } from '../../../domain/search';
 import { ListRow } from '../list/ListRow';
 import { ListTools, NOTHING_FOUND } from '../list/ListTools';
@@ -23,15 +24,14 @@ function choiceOf({ name, countryName, mainCities, alternativeName, group }) {
     id: name,
     title,
     subtitle,
-    words: searchable([title, subtitle, alternativeName, group].join(' ')),
+    searchText: searchable([title, subtitle, alternativeName, group].join(' ')),
   };
 }
 
 function ZonePicker({ onPick, onClose }) {
   const choices = useMemo(() => [...zones, UTC].map(choiceOf).sort((a, b) => (a.id < b.id ? -1 : 1)), []);
   const [typed, setTyped] = useState('');
-  const wanted = searchable(typed).split(' ');
-  const items = choices.filter(({ words }) => wanted.every((word) => words.includes(word)));
+  const items = withWords(choices, typed);
   return (
     <Sheet title={LABEL} onClose={onClose} scroll={false}>
       <ListTools>
