@@ -107,3 +107,20 @@ test('a dispatcher’s day: delivery notes, a shipment and its arrival, a van lo
   assert.equal(await company.balanceOf('cogs'), '160.00');
   await company.assertReconciled();
 });
+
+test('a transfer that was reversed on the way is no longer listed as in transit', async () => {
+  const company = await Company.open(server);
+  const [product, w2] = [await company.product('A'), await company.post('/warehouses', { name: 'W2' })];
+  await company.opening(product, 10, 5);
+  const dispatch = () =>
+    company.posted('transfers', [{ product, qty: 1 }], {
+      fromWarehouseId: company.warehouse.id,
+      toWarehouseId: w2.id,
+    });
+  const [travelling, reversed] = [await dispatch(), await dispatch()];
+  await company.reverse('transfers', reversed);
+
+  const phone = await open({ as: company, screen: 'transfers?status=in_transit' });
+  await phone.sees(travelling.number);
+  assert.equal(await phone.text(/^TR-/).count(), 1);
+});

@@ -17,10 +17,12 @@ import { useSearch } from '../../hooks/useSearch';
 export function RecordListScreen({ description, navigation, route }) {
   const { entity, title, icon, emptyText, cardOf, chips, listParams, listActions, ListHeader } = description;
   const { about, ...filters } = route.params ?? {};
-  const { noun } = ENTITIES[entity];
+  const { noun, isDocument } = ENTITIES[entity];
   const [can, format, opener] = [useCan(), useFormat(), useOpener()];
   const [q, search] = useSearch();
-  const params = { ...listParams, ...filters, q };
+  // A reversed document keeps its status, but is no longer open or in transit.
+  const standing = isDocument && filters.status && { standing: true };
+  const params = { ...listParams, ...filters, ...standing, q };
   const pages = useWithDrafts(entity, usePages(`/${entity}`, params), params);
 
   const mayAdd = (description.Fields ?? description.Form) && can(`write:${entity}`);
