@@ -40,8 +40,8 @@ export const canvassingReport = {
     { key: 'takings', label: 'Takings', kind: 'money' },
   ],
   charts: [{ key: 'takingsByDay', title: 'Takings', shape: 'timeline', kind: 'money' }],
-  opens: ({ productId, productName }, { warehouseId, vehicleId }) => [
+  opens: ({ productId, productName }, { from, to, ...filters }) => [
     'canvas-loads',
-    { productId, warehouseId, vehicleId, status: 'settled', about: productName },
+    { ...filters, productId, finishedFrom: from, finishedTo: to, status: 'settled', about: productName },
   ],
 };

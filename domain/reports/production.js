@@ -31,8 +31,8 @@ export const productionReport = {
       ],
     },
   ],
-  opens: ({ productId, productName }, { warehouseId, machineId }) => [
+  opens: ({ productId, productName }, { from, to, ...filters }) => [
     'production-orders',
-    { productId, warehouseId, machineId, status: 'completed', about: productName },
+    { ...filters, productId, finishedFrom: from, finishedTo: to, status: 'completed', about: productName },
   ],
 };

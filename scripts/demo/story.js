@@ -1,6 +1,6 @@
 import { dayStart, shiftDay } from '../../domain/dates.js';
 import { order, orderWhatIsLow, paySuppliers, receiveWhatIsDue, requestLines } from './buying.js';
-import { makeABatch, planBatch } from './making.js';
+import { makeABatch, planBatch, startBatch } from './making.js';
 import { Office } from './Office.js';
 import { GOODS, MATERIALS, PROFILE } from './pantry.js';
 import { deliver, loadTheVan, makeARound, sellFromTheVan, sendTheLorry } from './selling.js';
@@ -43,7 +43,7 @@ async function leaveWorkUnderWay(office, ids) {
   await office.create('purchase-requests', { lines: requestLines(office, ids, boxes) }, 'submit');
   await order(office, ids, MATERIALS.slice(0, 2));
 
-  await office.act('production-orders', await planBatch(office, ids, GOODS[0], 100), 'start');
+  for (const goods of GOODS) if (await startBatch(office, ids, goods, 100)) break;
   await planBatch(office, ids, GOODS[2], 3000);
   await sendToDepot(office, ids);
   await loadTheVan(office, ids);

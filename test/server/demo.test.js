@@ -1,7 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { todayIn } from '../../domain/dates.js';
 import { amountText, sum } from '../../domain/decimal.js';
 import { ENTITIES } from '../../domain/references.js';
+import { canvassingReport } from '../../domain/reports/logistics.js';
+import { periodsUpTo } from '../../domain/reports/periods.js';
+import { productionReport } from '../../domain/reports/production.js';
 import { emailOf } from '../../scripts/demo/Office.js';
 import { tellStory } from '../../scripts/demo/story.js';
 import { startServer } from '../support/server.js';
@@ -27,11 +31,18 @@ test('after three months of every kind of trading, the reports tie to the journa
     return sum(lines, (line) => line[side]);
   }
   const stock = posted('debit', 'inventory').minus(posted('credit', 'inventory'));
+  const [waiting] = await owner.all('/delivery-notes?status=posted');
+  const notShipped = entries.find(({ sourceId }) => sourceId === waiting.id).lines[0].debit;
   for (const [report, column, expected] of [
     ['inventory-value', 'value', stock],
     ['inventory-age', 'value', stock],
     ['stock-movement', 'closingValue', stock],
     ['payables', 'balance', posted('credit', 'payable').minus(posted('debit', 'payable'))],
+    ['purchasing', 'received', posted('credit', 'payable', 'goods-receipts')],
+    ['purchasing', 'returned', posted('debit', 'payable', 'purchase-returns')],
+    ['production', 'cost', posted('debit', 'inventory', 'production-orders')],
+    ['canvassing', 'cost', posted('debit', 'cogs', 'canvas-loads')],
+    ['shipments', 'cost', posted('debit', 'cogs', 'delivery-notes').minus(notShipped)],
   ]) {
     const rows = await owner.all(`/reports/${report}`, 7);
     const { totals } = await owner.get(`/reports/${report}?limit=1`);
@@ -45,4 +56,19 @@ test('after three months of every kind of trading, the reports tie to the journa
       `${report} rows`,
     );
   }
+});
+
+test('a production or canvassing row opens just the documents that it adds up', async () => {
+  const period = periodsUpTo(todayIn('Asia/Jakarta'))['Last month'];
+  async function firstRowOf({ name, opens }) {
+    const [row] = await owner.all(`/reports/${name}?${new URLSearchParams(period)}`);
+    const [list, params] = opens(row, period);
+    return [row, await owner.all(`/${list}?${new URLSearchParams(params)}`)];
+  }
+  const [made, orders] = await firstRowOf(productionReport);
+  assert.equal(orders.length, made.orders);
+
+  const [sold, loads] = await firstRowOf(canvassingReport);
+  const lines = loads.flatMap((load) => load.lines).filter(({ productId }) => productId === sold.productId);
+  assert.equal(String(sum(lines, (line) => line.soldQty)), sold.soldQty);
 });

@@ -25,6 +25,16 @@ test('a CSV is marked as UTF-8, and names that look like formulas stay text', as
   assert.deepEqual([rows[0].Quantity, rows[0].Unit, rows[0]['Value (USD)']], ['1.5', 'pc', '1500.00']);
 });
 
+test('a negative figure stays a number', async () => {
+  const company = await Company.open(server);
+  const product = await company.product('A');
+  const yesterday = { date: company.day(-1) };
+  const order = await company.order([{ product, qty: 3, price: '2.50' }], yesterday);
+  await company.reverse('goods-receipts', await company.receive(order, [{ qty: 3 }], yesterday));
+  const [row] = rowsOfCsv(await company.get(`/reports/purchasing?format=csv&from=${company.day()}`));
+  assert.deepEqual([row.Supplier, row['Net purchases (USD)']], ['Mill', '-7.50']);
+});
+
 test('the journal filters by date, account and source, and its CSV holds every line, oldest first', async () => {
   const company = await Company.open(server);
   const product = await company.product('A');

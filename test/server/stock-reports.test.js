@@ -204,6 +204,18 @@ for (const name of ['inventory-value', 'stock-movement', 'inventory-age', 'low-s
   });
 }
 
+test('rows that lie thousands of products apart are each found once', async () => {
+  const company = await Company.open(server);
+  const chosen = ['P0', 'P4999', 'P5000', 'P5199'];
+  const lines = Array.from(
+    { length: 5200 },
+    (_none, n) => `P${n},P${n},pc,${chosen.includes(`P${n}`) ? 1 : ''}`,
+  );
+  await company.post('/imports/products', Buffer.from(['code,name,unit,reorder level', ...lines].join('\n')));
+  for (const limit of [1, 3, 100])
+    assert.deepEqual(pick(await company.all('/reports/low-stock', limit), 'productCode').flat(), chosen);
+});
+
 test('a report refuses bad filters and other roles, and never shows another company’s stock', async () => {
   const { company, shop } = await tenDaysOfTrading();
   const backwards = await company.refused(422, 'GET /reports/stock-movement?from=2026-02-01&to=2026-01-01');

@@ -8,6 +8,7 @@ import { invalidField } from '../../../domain/refusal.js';
 import { badLine, completeLines, ledgerLine } from '../documents/lines.js';
 import { post } from '../ledger/post.js';
 import { withNames } from '../records/names.js';
+import { FINISHED_FILTERS, finishedConditions } from '../reports/finishedDocuments.js';
 import { sendOff, withoutAges } from './transit.js';
 
 const plateOf = async (context, { vehicleId }) => (await withNames(context, { vehicleId })).vehiclePlate;
@@ -85,7 +86,8 @@ async function settle(context, load, { lines: counts, date }) {
 
 export const canvasLoads = {
   ...canvasLoad,
-  filters: { vehicleId: id, warehouseId: id, productId: id },
+  filters: { vehicleId: id, warehouseId: id, productId: id, ...FINISHED_FILTERS },
+  conditions: finishedConditions('settledOn'),
   searchedBy: ['vehicleId'],
   prepare: prepareLoad,
   present: withoutAges,

@@ -8,6 +8,7 @@ import { listed } from '../../../domain/words.js';
 import { checkMachineIsUp } from '../machines/status.js';
 import { relink } from '../records/links.js';
 import { withNames } from '../records/names.js';
+import { FINISHED_FILTERS, finishedConditions } from '../reports/finishedDocuments.js';
 import { complete } from './completion.js';
 import { recipeOf, requirementsOf } from './requirements.js';
 
@@ -49,7 +50,8 @@ async function start(context, order, { override }) {
 
 export const productionOrders = {
   ...productionOrder,
-  filters: { recipeId: id, productId: id, warehouseId: id, machineId: id },
+  filters: { recipeId: id, productId: id, warehouseId: id, machineId: id, ...FINISHED_FILTERS },
+  conditions: finishedConditions('completedOn'),
   searchedBy: ['recipeId', 'machineId', 'note'],
   prepare: (_context, order, { find }) => ({
     ...order,

@@ -1,14 +1,24 @@
 // For reports that add up finished documents by product, with a chart by day.
 import { sql } from 'kysely';
 import { amountsAsText, qtyText } from '../../../domain/decimal.js';
+import { date as dateField } from '../../../domain/fields.js';
 import { filtered } from '../../db/paging.js';
 import { rowsOf } from '../../db/sql.js';
 import { STANDS } from '../documents/list.js';
 import { fromCompany } from '../records/tables.js';
 
+const dayIn = (dayField) => sql`results ->> ${sql.lit(dayField)}`;
+
+/** A list's filters and conditions for the documents behind a row. */
+export const FINISHED_FILTERS = { finishedFrom: dateField, finishedTo: dateField };
+export const finishedConditions = (dayField) => ({
+  finishedFrom: (day) => sql`${dayIn(dayField)} >= ${day}`,
+  finishedTo: (day) => sql`${dayIn(dayField)} <= ${day}`,
+});
+
 /** The standing documents whose last step, dated by `dayField` in their results, fell in the period. Selects `day`. */
 export function finishedDocuments(context, entity, dayField, { from, to, ...header }) {
-  const day = sql`results ->> ${sql.lit(dayField)}`;
+  const day = dayIn(dayField);
   return filtered(fromCompany(context, 'documents').where(STANDS).where(day, 'is not', null), [
     ['entity', '=', entity],
     [day, '>=', from],

@@ -19,7 +19,15 @@ function Footer({ pages: { items, hasMore, staleSince, isCutShort } }) {
 }
 
 /** The rows of `usePages`, loading more as they scroll. `empty` holds the props of an EmptyState. */
-export function PagedList({ pages, renderItem, keyOf = (item) => item.id, header, empty, gap = 'm' }) {
+export function PagedList({
+  pages,
+  renderItem,
+  keyOf = (item) => item.id,
+  header,
+  empty,
+  gap = 'm',
+  ...list
+}) {
   const [refreshing, setRefreshing] = useState(false);
   async function refresh() {
     setRefreshing(true);
@@ -28,6 +36,7 @@ export function PagedList({ pages, renderItem, keyOf = (item) => item.id, header
   }
   return (
     <FlashList
+      {...list}
       data={pages.items ?? []}
       keyExtractor={keyOf}
       renderItem={({ item }) => <Cell gap={gap}>{renderItem(item)}</Cell>}

@@ -112,7 +112,7 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.card,
     borderColor: colors.line,
     borderWidth: 1,
-    borderTopWidth: 0,
+    borderBottomWidth: 0,
     paddingHorizontal: SPACE.m,
     paddingVertical: SPACE.s,
     gap: SPACE.xs,
@@ -120,12 +120,12 @@ const useStyles = themedStyles((colors) => ({
   },
   head: {
     backgroundColor: colors.mutedTint,
-    borderTopWidth: 1,
     borderTopLeftRadius: RADIUS.card,
     borderTopRightRadius: RADIUS.card,
   },
   totals: {
     backgroundColor: colors.mutedTint,
+    borderBottomWidth: 1,
     borderBottomLeftRadius: RADIUS.card,
     borderBottomRightRadius: RADIUS.card,
   },

@@ -19,6 +19,7 @@ import { usePages } from '../../hooks/useRead';
 import { useWidth } from '../../hooks/useWidth';
 
 const [HEAD, TOTALS] = [{}, {}];
+const HEAD_STAYS = [0];
 
 const withoutBlanks = (params = {}) =>
   Object.fromEntries(Object.entries(params).filter(([, value]) => value != null));
@@ -92,6 +93,7 @@ export function ReportScreen({ report, navigation, route }) {
         pages={{ ...pages, items: hasRows ? [HEAD, ...rows, ...(endsInTotals ? [TOTALS] : [])] : rows }}
         header={header}
         gap={null}
+        stickyHeaderIndices={HEAD_STAYS}
         keyOf={(_line, index) => String(index)}
         renderItem={renderLine}
         empty={{ icon, title: 'Nothing to report', text: emptyText }}
