@@ -1,4 +1,4 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useIsFocused, useNavigation } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
@@ -33,15 +33,18 @@ export function CountingScreen({ count, counter, staleSince }) {
   // Leaving the screen enters what was typed.
   useFocusEffect(useCallback(() => counter.settle, [counter]));
 
-  const firstKey = line ? null : list.after(null, filter)[0];
+  // A line looks uncounted until its entry is stored, so wait for that before starting on another.
+  const isIdle = useStore(counter.store, (state) => !line && !state.storing);
+  const firstKey = isIdle && list.after(null, filter)[0];
   useLayoutEffect(() => {
     if (firstKey) counter.goTo(firstKey);
   }, [counter, firstKey]);
 
+  const isInSight = useIsFocused() && !sheet;
   useEffect(() => {
     if (isScanning) Keyboard.dismiss();
-    else if (!sheet) input.current?.focus();
-  }, [key, sheet, isScanning]);
+    else if (isInSight) input.current?.focus();
+  }, [key, isInSight, isScanning]);
 
   function next() {
     counter.next();
@@ -69,7 +72,7 @@ export function CountingScreen({ count, counter, staleSince }) {
       label: isScanning ? 'Close the camera' : 'Scan',
       onPress: () => setScanning(!isScanning),
     },
-    { icon: 'dots-vertical', label: 'More', onPress: () => setSheet({ name: 'more' }) },
+    { icon: 'dots-vertical', label: 'More', onPress: () => counter.settle() && setSheet({ name: 'more' }) },
   ];
   return (
     <Screen
@@ -78,7 +81,7 @@ export function CountingScreen({ count, counter, staleSince }) {
       footer={(line || showsFigures) && footer}
       {...{ actions, staleSince }}
     >
-      {isScanning && <BarcodeScanner onScan={scan} />}
+      {isScanning && isInSight && <BarcodeScanner onScan={scan} />}
       {line ? (
         <CurrentLine
           {...{ counter, line, input }}

@@ -21,25 +21,30 @@ function Quantities({ counter, line, input }) {
   const total = units.length > 1 && readTyped(line, typed).qty;
   return (
     <>
-      <Row wrap>
+      <Row wrap gap="m">
         {units.map(({ unitId, unitCode }) => (
-          <Stack key={unitId} style={styles.unit}>
-            <NumberInput
-              ref={unitId === BASE_UNIT ? input : undefined}
-              accessibilityLabel={unitId === BASE_UNIT ? 'Counted' : `Counted in ${unitCode}`}
-              suffix={unitCode}
-              value={typed[unitId]}
-              error={problem}
-              onChange={(text) => counter.type(unitId, text)}
-              onSubmitEditing={() => counter.submit(unitId)}
-              submitBehavior="submit"
-              blurOnSubmit={false}
-              selectTextOnFocus={false}
-              autoComplete="off"
-              maxLength={200}
-              style={styles.input}
-            />
-          </Stack>
+          <Row key={unitId} style={styles.unit}>
+            <Stack grow>
+              <NumberInput
+                ref={unitId === BASE_UNIT ? input : undefined}
+                accessibilityLabel={unitId === BASE_UNIT ? 'Counted' : `Counted in ${unitCode}`}
+
+                value={typed[unitId]}
+                error={problem}
+                onChange={(text) => counter.type(unitId, text)}
+                onSubmitEditing={() => counter.submit(unitId)}
+                submitBehavior="submit"
+                blurOnSubmit={false}
+                selectTextOnFocus={false}
+                autoComplete="off"
+                maxLength={200}
+                style={styles.input}
+              />
+            </Stack>
+            <Text bold tone="muted" style={styles.unitCode}>
+              {unitCode}
+            </Text>
+          </Row>
         ))}
       </Row>
       {units.length > 1 && (
@@ -114,5 +119,6 @@ export function CurrentLine({ counter, line, input, onDetails }) {
 const styles = StyleSheet.create({
   card: { gap: SPACE.s },
   unit: { flexGrow: 1, flexBasis: 120 },
+  unitCode: { maxWidth: '45%' },
   input: { fontSize: 20 },
 });

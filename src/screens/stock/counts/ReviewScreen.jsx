@@ -1,12 +1,13 @@
-import { useEffect, useState } from 'react';
+import { CommonActions } from '@react-navigation/native';
+import { useState } from 'react';
 import { placeKey, seesFigures } from '../../../../domain/counts/stockCount';
-import { refreshReads } from '../../../api/queries';
 import { OnlineButton } from '../../../components/Button';
 import { PagedList } from '../../../components/list/PagedList';
 import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { useRole } from '../../../hooks/useCompany';
 import { usePages, useRead } from '../../../hooks/useRead';
+import { useOnline } from '../../../stores/connection';
 import { FinalizeSheet } from './FinalizeSheet';
 import { LineSheet } from './LineSheet';
 import { RefusedEntries } from './RefusedEntries';
@@ -20,18 +21,22 @@ const NO_DIFFERENCES = {
   text: 'There is nothing to post.',
 };
 
+/** Once finalized, this screen is the report, and Back should not lead to a second one. */
+function withoutCountingScreen(state) {
+  const routes = state.routes.filter(({ name }) => name !== 'stock-counts/view');
+  return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
+}
+
 function Review({ count, navigation }) {
   const isOpen = count.status === 'open';
-  const pages = usePages(`/stock-counts/${count.id}/review`);
-  const review = pages.data;
   const unsent = useUnsentEntries(count.id).waiting.length;
+  // The last entries may still be on their way as the screen opens.
+  const isSending = useOnline() && unsent > 0;
+  const pages = usePages(`/stock-counts/${count.id}/review`, {}, { enabled: !isSending });
+  const review = pages.data;
   const [openKey, setOpenKey] = useState(null);
   const [isAsking, setAsking] = useState(false);
   const openLine = pages.items?.find((line) => placeKey(line) === openKey);
-
-  const isSending = unsent > 0;
-  // The last entries may still be on their way as the screen opens.
-  useEffect(() => (isSending ? refreshReads : undefined), [isSending]);
 
   const finalize = (
     <OnlineButton
@@ -61,7 +66,7 @@ function Review({ count, navigation }) {
         <FinalizeSheet
           {...{ count, review }}
           onClose={() => setAsking(false)}
-          onDone={() => navigation.popTo('stock-counts/view', { id: count.id })}
+          onDone={() => navigation.dispatch(withoutCountingScreen)}
         />
       )}
     </Screen>

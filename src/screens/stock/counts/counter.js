@@ -18,13 +18,14 @@ const buzz = (kind) => notificationAsync(NotificationFeedbackType[kind]).catch((
 export class Counter {
   /** Goes on where this person left off, with any digits that a restart interrupted. */
   static async resume(copy, format) {
-    const storageKey = `typed/${currentScope()}/stock-counts/${copy.id}`;
+    const scope = currentScope();
+    const storageKey = `typed/${scope}/stock-counts/${copy.id}`;
     const [kept] = await readStored([storageKey]);
-    const store = createStore(() => ({ ...NOTHING_TYPED, filter: 'uncounted', ...kept }));
+    const store = createStore(() => ({ ...NOTHING_TYPED, filter: 'uncounted', storing: 0, ...kept }));
     store.subscribe(({ key, typed, typedAt, addsOne, paperTime }) =>
       storeWork(storageKey, { key, typed, typedAt, addsOne, paperTime }).catch(flashError),
     );
-    return Object.assign(new Counter(), { copy, list: copy.list, format, store, set: store.setState });
+    return Object.assign(new Counter(), { scope, copy, list: copy.list, format, store, set: store.setState });
   }
 
   get #state() {
@@ -36,6 +37,8 @@ export class Counter {
 
   /** Enters whatever is typed. Gives false, and shows why, if it is not a quantity. */
   settle = () => {
+    // Signing out also closes the screen. The digits then wait for their owner, out of anyone else's outbox.
+    if (this.scope !== currentScope()) return false;
     const { key, typed, typedAt } = this.#state;
     const line = this.list.line(key);
     const { qty, problem } = line ? readTyped(line, typed) : {};
@@ -44,17 +47,20 @@ export class Counter {
     return !problem;
   };
 
-  enter(line, qty, countedAt = now()) {
+  /** The next line does not wait for storage. If that fails, the figure comes back on screen. */
+  async enter(line, qty, countedAt = now()) {
     const { paperTime } = this.#state;
     const key = placeKey(line);
     const entry = paperTime ? { qty, countedAt: paperTime, fromPaper: true } : { qty, countedAt };
     const figure = qty === null ? 'cleared' : this.format.qty(qty, line.productUnit);
-    this.set({ lastKey: key });
-    return this.copy
-      .enter(line, entry, `${line.productName} on ${line.shelfCode}: ${figure}`)
-      .catch(({ message }) =>
-        this.set({ key, typed: { [BASE_UNIT]: qty }, typedAt: countedAt, problem: message }),
-      );
+    this.set({ lastKey: key, storing: this.#state.storing + 1 });
+    try {
+      await this.copy.enter(line, entry, `${line.productName} on ${line.shelfCode}: ${figure}`);
+    } catch (error) {
+      flashError(error);
+      if (this.list.line(key)) this.set({ key, typed: { [BASE_UNIT]: qty }, typedAt: countedAt });
+    }
+    this.set({ storing: this.#state.storing - 1 });
   }
 
   goTo = (key) => this.settle() && this.set({ key, unknownCode: null });

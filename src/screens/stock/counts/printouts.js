@@ -59,10 +59,6 @@ export async function variancePage(count, format) {
       ...closingFacts(count, format),
       ['Adjustment', count.adjustmentNumber],
     ],
-    sections: [
-      printedFacts({ title: 'Result', facts: resultFacts(first.totals, format) }),
-      table,
-      printedSignatures(['Checked by', 'Approved by']),
-    ],
+    sections: [printedFacts({ title: 'Result', facts: resultFacts(first.totals, format) }), table],
   };
 }
