@@ -119,7 +119,8 @@ test('found goods get a cost in the review, and uncounted lines are set to zero 
   await phone.fill({ Quantity: '4' });
   await phone.tap('Add to the count');
   await phone.tap('Review');
-  await phone.tap(/Stranger.*no known cost/);
+  await phone.sees(/no known cost/);
+  await phone.tap(/^Stranger/);
   await phone.fill({ 'Unit cost': '1.5' });
   await phone.tap('Save');
   await phone.sees('+6.00 USD');

@@ -18,7 +18,7 @@ export function FoundSheet({ count, counter, line, code, onClose }) {
   const form = useSchemaForm(foundGoodsSchema, { shelfId: line?.shelfId, shelfCode: line?.shelfCode });
   const [picked, setPicked] = useState(null);
   const { items } = usePages(code && '/products', { ...GOODS, q: code });
-  const product = picked ?? (code && items?.length === 1 ? items[0] : null);
+  const product = picked ?? (code && items?.find((item) => [item.barcode, item.code].includes(code)));
   const { setValue } = form;
   useEffect(() => {
     if (!product) return;

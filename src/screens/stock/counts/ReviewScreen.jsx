@@ -42,7 +42,7 @@ function Review({ count, navigation }) {
     <OnlineButton
       kind="main"
       label={isSending ? `Sending ${unsent} more…` : 'Finalize'}
-      disabled={isSending || !review}
+      disabled={isSending || !review || !pages.isSettled}
       onPress={() => setAsking(true)}
     />
   );
