@@ -8,8 +8,8 @@ const SEARCHED_FIELDS = (
   'recipeName vehiclePlate driverLabel destination reason note memo'
 ).split(' ');
 
-// Fuse is too slow for thousands of records at each keystroke, so it gets only the likeliest.
-const NEAR_CANDIDATES = 150;
+// Fuse is too slow for thousands of records at each keystroke, so it gets those with most of the typed letter pairs.
+const NEAR_CANDIDATES = 40;
 const NEAR = { keys: [{ name: 'text', getFn: searchTextOf }], threshold: 0.34, ignoreLocation: true };
 
 /** It starts with what names the record. A record may carry it ready made, as `searchText`. */
@@ -31,11 +31,14 @@ export function nearWords(records, q) {
   const typed = searchable(q);
   const pairs = [...typed].slice(1).map((_letter, index) => typed.slice(index, index + 2));
   const byMisses = pairs.map(() => []);
+  let tooMany = pairs.length;
   for (const record of records) {
     const text = searchTextOf(record);
-    byMisses[pairs.reduce((misses, pair) => misses + !text.includes(pair), 0)]?.push(record);
+    let misses = 0;
+    pairs.some((pair) => !text.includes(pair) && ++misses >= tooMany);
+    if (misses < tooMany && byMisses[misses].push(record) === NEAR_CANDIDATES) tooMany = misses;
   }
-  const likeliest = byMisses.flatMap((some) => some.slice(0, NEAR_CANDIDATES)).slice(0, NEAR_CANDIDATES);
+  const likeliest = byMisses.flat().slice(0, NEAR_CANDIDATES);
   const everyWord = { $and: typed.split(' ').map((text) => ({ text })) };
   return new Fuse(likeliest, NEAR).search(everyWord).map(({ item }) => item);
 }

@@ -2,7 +2,13 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { startBrowser } from '../support/browser.js';
 import { startNetwork } from '../support/network.js';
-import { changeOrder, FlourBuyer, outboxIsEmpty, readyForNoSignal, typeOrder } from '../support/offlineCompany.js';
+import {
+  changeOrder,
+  FlourBuyer,
+  outboxIsEmpty,
+  readyForNoSignal,
+  typeOrder,
+} from '../support/offlineCompany.js';
 import { Phone } from '../support/phone.js';
 import { startServer } from '../support/server.js';
 
@@ -64,7 +70,7 @@ test('unsent drafts are edited and deleted from their list, and arrive in order'
   await phone.confirm('Delete');
   await saveUnsentOrder(phone, '3');
   await phone.tap(/2 unsent/);
-  await phone.sees('Unsent work', /^Purchase order · /);
+  await phone.sees('Unsent work', 'Purchase order', 'Mill');
 
   network.mend();
   await phone.sees('Everything has been sent');
@@ -202,7 +208,9 @@ test('a full cache gives its room to a draft, and a phone with no room at all sa
 
   await phone.tap('Edit');
   await phone.sees('Save draft');
-  await phone.page.evaluate(() => Object.keys(localStorage).forEach((key) => key.startsWith('cache/') && localStorage.removeItem(key)));
+  await phone.page.evaluate(() =>
+    Object.keys(localStorage).forEach((key) => key.startsWith('cache/') && localStorage.removeItem(key)),
+  );
   await fillWith('other');
   await phone.fill({ Quantity: '6' });
   await phone.tap('Save draft');

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { ENTITIES } from '../../../domain/references';
 import { plural } from '../../../domain/words';
 import { Button } from '../../components/Button';
@@ -13,12 +14,17 @@ import { useOpener } from '../../hooks/useOpener';
 import { usePages } from '../../hooks/useRead';
 import { useSearch } from '../../hooks/useSearch';
 
+// A keystroke in the search redraws only the cards that change.
+const ListedCard = memo(function ListedCard({ description: { entity, cardOf }, record }) {
+  return <RecordCard {...cardOf(record, useFormat())} onPress={useOpener()(entity, record.id)} />;
+});
+
 /** The list of any entity. The route's params are the API's filters, and `about` says in words what they select. */
 export function RecordListScreen({ description, navigation, route }) {
-  const { entity, title, icon, emptyText, cardOf, chips, listParams, listActions, ListHeader } = description;
+  const { entity, title, icon, emptyText, chips, listParams, listActions, ListHeader } = description;
   const { about, ...filters } = route.params ?? {};
   const { noun, isDocument } = ENTITIES[entity];
-  const [can, format, opener] = [useCan(), useFormat(), useOpener()];
+  const can = useCan();
   const [q, search] = useSearch();
   // A reversed document keeps its status, but is no longer open or in transit.
   const standing = isDocument && filters.status && { standing: true };
@@ -58,9 +64,7 @@ export function RecordListScreen({ description, navigation, route }) {
       <PagedList
         pages={pages}
         header={ListHeader && pages.items && <ListHeader records={pages.items} />}
-        renderItem={(record) => (
-          <RecordCard {...cardOf(record, format)} onPress={opener(entity, record.id)} />
-        )}
+        renderItem={(record) => <ListedCard {...{ description, record }} />}
         empty={isNarrowed ? NOTHING_FOUND : { icon, title: `No ${plural(noun)} yet`, text: emptyText }}
       />
     </Screen>
