@@ -1,3 +1,4 @@
+import './src/platform/timeZones';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { useEffect } from 'react';

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { Button as PaperButton, IconButton as PaperIconButton } from 'react-native-paper';
 import { useOnline } from '../stores/connection';
 import { useColors } from '../theme/styles';
-import { RADIUS, SPACE, TARGET } from '../theme/tokens';
+import { MOST_TEXT_SCALE, RADIUS, SPACE, TARGET } from '../theme/tokens';
 
 const MODES = { main: 'contained', tinted: 'contained-tonal', plain: 'text' };
 
@@ -23,6 +23,7 @@ export function Button({
     <PaperButton
       accessibilityLabel={label}
       {...props}
+      maxFontSizeMultiplier={MOST_TEXT_SCALE.oneLine}
       mode={MODES[kind]}
       buttonColor={{ main: colors[tone], tinted: colors[`${tone}Tint`] }[kind]}
       textColor={kind === 'main' ? colors.onAction : colors[tone]}

@@ -1,10 +1,12 @@
 import { DrawerActions, useNavigation } from '@react-navigation/native';
 import { createContext, use } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { SPACE, TARGET, WIDE_SCREEN } from '../theme/tokens';
+import { MOST_TEXT_SCALE, SPACE, TARGET, WIDE_SCREEN } from '../theme/tokens';
 import { IconButton } from './Button';
 import { Row, Stack } from './Layout';
 import { Text } from './Text';
+
+const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: MOST_TEXT_SCALE.oneLine };
 
 /** True inside a screen that the menu opens. */
 export const InMenu = createContext(false);
@@ -32,11 +34,11 @@ export const Header = ({ title, subtitle, actions = [], tone }) => (
   <Row gap="xs" style={{ minHeight: TARGET + SPACE.m, paddingHorizontal: SPACE.xs }}>
     <WayOut tone={tone ?? 'text'} />
     <Stack grow>
-      <Text size={subtitle ? 18 : 20} bold tone={tone} numberOfLines={1} accessibilityRole="header">
+      <Text size={subtitle ? 18 : 20} bold tone={tone} {...ONE_LINE} accessibilityRole="header">
         {title}
       </Text>
       {subtitle ? (
-        <Text size={12} tone={tone ?? 'muted'} numberOfLines={1}>
+        <Text size={12} tone={tone ?? 'muted'} {...ONE_LINE}>
           {subtitle}
         </Text>
       ) : null}

@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { AboveKeyboard, FieldScrollView } from '../platform/keyboard';
 import { themedStyles } from '../theme/styles';
 import { COLUMN, SPACE } from '../theme/tokens';
 import { ConnectionBar } from './ConnectionBar';
@@ -11,9 +12,9 @@ import { Waiting } from './States';
 
 /** Cards in a scrolling column. */
 export const Scrolling = ({ children, ...props }) => (
-  <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={useStyles().content} {...props}>
+  <FieldScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={useStyles().content} {...props}>
     {children}
-  </ScrollView>
+  </FieldScrollView>
 );
 
 /**
@@ -32,7 +33,7 @@ export function Screen({ read, staleSince = read?.staleSince, scroll = true, foo
     children
   );
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+    <AboveKeyboard style={styles.frame}>
       <SafeAreaView style={styles.frame}>
         {useIsFocused() && <StatusBar style="auto" />}
         <Header {...header} />
@@ -48,7 +49,7 @@ export function Screen({ read, staleSince = read?.staleSince, scroll = true, foo
           </View>
         ) : null}
       </SafeAreaView>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 

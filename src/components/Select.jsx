@@ -6,8 +6,9 @@ import { Button } from './Button';
 import { ChoiceBox } from './form/Box';
 import { Sheet } from './Sheet';
 
-// Android and browsers open their own list from a picker that lies unseen over our box.
-const UNSEEN = [StyleSheet.absoluteFill, { opacity: 0, width: '100%', height: '100%' }];
+// Android and browsers open their own list from a picker that lies unseen over our box. TalkBack passes over a
+// view with no opacity at all.
+const UNSEEN = [StyleSheet.absoluteFill, { opacity: 0.001, width: '100%', height: '100%' }];
 
 /** One of a few `options`, as `{value, label}`. `blank` names the choice of none, where that is allowed. */
 export function Select({ label, value, onChange, options, blank, error }) {

@@ -1,6 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AboveKeyboard } from '../platform/keyboard';
+import { Overlay } from '../platform/Overlay';
 import { themedStyles } from '../theme/styles';
 import { RADIUS, SPACE } from '../theme/tokens';
 import { Button, IconButton } from './Button';
@@ -14,17 +16,8 @@ export function Sheet({ title, onClose, scroll = true, footer, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.backdrop, { paddingTop: insets.top + SPACE.xl }]}
-      >
+    <Overlay onClose={onClose}>
+      <AboveKeyboard style={[styles.backdrop, { paddingTop: insets.top + SPACE.xl }]}>
         <Pressable accessible={false} focusable={false} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View style={[styles.sheet, !scroll && styles.tall, { paddingBottom: insets.bottom }]}>
           <Row style={styles.head}>
@@ -40,8 +33,8 @@ export function Sheet({ title, onClose, scroll = true, footer, children }) {
             </Stack>
           ) : null}
         </View>
-      </KeyboardAvoidingView>
-    </Modal>
+      </AboveKeyboard>
+    </Overlay>
   );
 }
 

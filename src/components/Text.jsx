@@ -1,6 +1,7 @@
 import { Text as NativeText } from 'react-native';
 import { BOLD, REGULAR } from '../theme/fonts';
 import { useColors } from '../theme/styles';
+import { MOST_TEXT_SCALE } from '../theme/tokens';
 
 const TABULAR = { fontVariant: ['tabular-nums'] };
 
@@ -15,5 +16,11 @@ export function Text({ size = 16, tone = 'text', bold, figure, center, grow, sty
     // On the web, one long word would otherwise push past the edge of its row.
     minWidth: grow ? 0 : undefined,
   };
-  return <NativeText {...props} style={[bold ? BOLD : REGULAR, figure && TABULAR, look, style]} />;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MOST_TEXT_SCALE.wrapping}
+      {...props}
+      style={[bold ? BOLD : REGULAR, figure && TABULAR, look, style]}
+    />
+  );
 }

@@ -1,5 +1,5 @@
 import { createDrawerNavigator } from '@react-navigation/drawer';
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, getFocusedRouteNameFromRoute, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useState } from 'react';
 import { useTheme } from 'react-native-paper';
@@ -46,11 +46,14 @@ const Screens = () => (
 function CompanyNavigator(container) {
   const { dark, colors } = useTheme();
   const theme = { ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, ...colors, border: colors.line } };
-  const options = {
+  const isWide = useIsWide();
+  const options = ({ route }) => ({
     headerShown: false,
-    drawerType: useIsWide() ? 'permanent' : 'front',
+    drawerType: isWide ? 'permanent' : 'front',
     drawerStyle: { width: 290 },
-  };
+    // Anywhere else, a swipe from the edge means Back.
+    swipeEnabled: (getFocusedRouteNameFromRoute(route) ?? HOME.name) === HOME.name,
+  });
   return (
     <NavigationContainer {...container} theme={theme} linking={LINKING} documentTitle={TAB_TITLE}>
       <Drawer.Navigator screenOptions={options} drawerContent={(props) => <Menu {...props} />}>

@@ -1,42 +1,60 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { format } from 'date-fns/format';
 import { parse } from 'date-fns/parse';
 import { useState } from 'react';
-import { Platform, Pressable, Text } from 'react-native';
+import { Platform } from 'react-native';
+import { Button } from '../components/Button';
+import { Tappable } from '../components/Card';
+import { Sheet } from '../components/Sheet';
+import { Text } from '../components/Text';
 
 const PATTERNS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 const SHOWN = { date: 'd MMM yyyy', time: 'HH:mm' };
+
+/** The iPhone's wheels need the whole width, which a field does not always have. */
+function WheelSheet({ label, mode, initial, onPick, onClose }) {
+  const [moment, setMoment] = useState(initial);
+  function finish() {
+    onClose();
+    onPick(moment);
+  }
+  return (
+    <Sheet title={label} onClose={onClose} footer={<Button kind="main" label="Done" onPress={finish} />}>
+      <DateTimePicker
+        value={moment}
+        mode={mode}
+        display="spinner"
+        onValueChange={(_event, picked) => setMoment(picked)}
+        style={{ alignSelf: 'center' }}
+      />
+    </Sheet>
+  );
+}
 
 /** Picks a `YYYY-MM-DD` day or, in mode `time`, an `HH:MM` time. Neither has a time zone. */
 export function DateInput({ value, onChange, mode = 'date', label, style, textStyle }) {
   const [open, setOpen] = useState(false);
   const moment = value ? parse(value, PATTERNS[mode], new Date()) : new Date();
-  const emit = (picked) => onChange(format(picked, PATTERNS[mode]));
+  const text = value ? format(moment, SHOWN[mode]) : 'Choose';
+  const pick = (picked) => onChange(format(picked, PATTERNS[mode]));
 
-  function toggle() {
-    // iOS shows the picker in place, and reports only a change from what it shows.
-    if (Platform.OS === 'ios' && !value) emit(moment);
-    setOpen(!open);
-  }
-
-  function pick(_event, picked) {
-    if (Platform.OS === 'android') setOpen(false);
-    emit(picked);
+  function ask() {
+    if (Platform.OS === 'ios') return setOpen(true);
+    DateTimePickerAndroid.open({
+      value: moment,
+      mode,
+      is24Hour: true,
+      onValueChange: (_event, picked) => pick(picked),
+    });
   }
 
   return (
     <>
-      <Pressable accessibilityRole="button" accessibilityLabel={label} onPress={toggle} style={style}>
-        <Text style={textStyle}>{value ? format(moment, SHOWN[mode]) : 'Choose'}</Text>
-      </Pressable>
+      <Tappable accessibilityLabel={label} accessibilityValue={{ text }} onPress={ask} style={style}>
+        <Text style={textStyle}>{text}</Text>
+      </Tappable>
       {open && (
-        <DateTimePicker
-          value={moment}
-          mode={mode}
-          display={Platform.OS === 'ios' ? 'spinner' : 'default'}
-          onValueChange={pick}
-          onDismiss={() => setOpen(false)}
-        />
+        <WheelSheet {...{ label, mode }} initial={moment} onPick={pick} onClose={() => setOpen(false)} />
       )}
     </>
   );

@@ -1,8 +1,10 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { DARK, LIGHT } from './tokens';
+import { DARK, LIGHT, MOST_TEXT_SCALE } from './tokens';
 
 export const useColors = () => useTheme().colors;
+
+export const useTextScale = () => Math.min(useWindowDimensions().fontScale, MOST_TEXT_SCALE.wrapping);
 
 /** Gives a hook for styles that depend on the colours. Both sheets are made once. */
 export function themedStyles(build) {

@@ -5,6 +5,9 @@ export const RADIUS = { field: 12, card: 16, tile: 20, round: 999 };
 /** The least height and width of anything that can be tapped. */
 export const TARGET = 44;
 
+/** How far text follows the phone's text size. A header or a button has only one line, so it stops sooner. */
+export const MOST_TEXT_SCALE = { wrapping: 2, oneLine: 1.4 };
+
 /** Content stops growing at this width, and from `WIDE_SCREEN` on the drawer stays open. */
 export const COLUMN = { width: '100%', maxWidth: 760, alignSelf: 'center' };
 export const WIDE_SCREEN = 768;

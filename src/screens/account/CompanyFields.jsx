@@ -5,6 +5,7 @@ import { TextField } from '../../components/form/Fields';
 import { useValue } from '../../components/form/scope';
 import { TimeZoneField } from '../../components/form/TimeZoneField';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { OWN_TIME_ZONE } from '../../platform/ownTimeZone';
 
 export const CompanyFields = () => (
   <>
@@ -39,7 +40,7 @@ export function useNewCompanyForm() {
   const [initial] = useState(() => ({
     id: newId(),
     currency: '',
-    timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
+    timeZone: OWN_TIME_ZONE,
   }));
   return useSchemaForm(newCompanySchema, initial);
 }

@@ -1,21 +1,29 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Card } from '../../components/Card';
 import { IconCircle } from '../../components/Icon';
 import { Stack } from '../../components/Layout';
 import { Text } from '../../components/Text';
+import { AboveKeyboard, FieldScrollView } from '../../platform/keyboard';
 import { useColors } from '../../theme/styles';
 import { SPACE } from '../../theme/tokens';
+
+// The main button follows the fields here, so the keyboard must leave it in sight too.
+const BUTTON_ROOM = 400;
 
 /** The frame of the screens that come before Home: a gradient, the mark unless `compact`, a title and one card. */
 export const Welcome = ({ title, text, compact, children }) => (
   <LinearGradient colors={useColors().gradient} style={styles.fill}>
     <StatusBar style="light" />
-    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+    <AboveKeyboard style={styles.fill}>
       <SafeAreaView style={styles.fill}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <FieldScrollView
+          roomBelow={BUTTON_ROOM}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
           <Stack gap="s" style={styles.head}>
             {!compact && <IconCircle name="package-variant-closed" tone="onGradient" size={88} />}
             <Text size={24} bold center tone="onGradient" accessibilityRole="header">
@@ -26,9 +34,9 @@ export const Welcome = ({ title, text, compact, children }) => (
             </Text>
           </Stack>
           <Card style={styles.card}>{children}</Card>
-        </ScrollView>
+        </FieldScrollView>
       </SafeAreaView>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   </LinearGradient>
 );
 

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { tableColumns, totalFacts } from '../../../domain/reports/columns';
 import { periodsUpTo } from '../../../domain/reports/periods';
 import { Card } from '../../components/Card';
@@ -17,6 +16,7 @@ import { Screen } from '../../components/Screen';
 import { useCompany, useFormat, useToday } from '../../hooks/useCompany';
 import { usePages } from '../../hooks/useRead';
 import { useWidth } from '../../hooks/useWidth';
+import { useTextScale } from '../../theme/styles';
 
 const [HEAD, TOTALS] = [{}, {}];
 const HEAD_STAYS = [0];
@@ -29,7 +29,7 @@ export function ReportScreen({ report, navigation, route }) {
   const { name, title, icon, emptyText, charts, opens } = report;
   const [company, format, today] = [useCompany(), useFormat(), useToday()];
   const [width, onLayout] = useWidth();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useTextScale();
   const filters = withoutBlanks({ ...periodsUpTo(today)[report.period], ...route.params });
   const pages = usePages(`/reports/${name}`, filters);
   const { data, items: rows, hasMore } = pages;

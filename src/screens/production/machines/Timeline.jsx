@@ -1,6 +1,6 @@
 import { format as formatDay } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { clipped, HOUR, lengthOf, spanOf } from '../../../../domain/machines/spans';
 import { durationText } from '../../../../domain/machines/wording';
 import { capitalized } from '../../../../domain/words';
@@ -8,7 +8,7 @@ import { Tappable } from '../../../components/Card';
 import { Row, Stack } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { useFormat } from '../../../hooks/useCompany';
-import { useColors } from '../../../theme/styles';
+import { useColors, useTextScale } from '../../../theme/styles';
 import { SPACE, TARGET } from '../../../theme/tokens';
 import { KIND_TONES } from './stopSummary';
 
@@ -29,7 +29,7 @@ const timeIn = (state, segments) =>
   durationText(lengthOf(segments.filter((segment) => segment.state === state)));
 
 function Line({ label, children }) {
-  const width = LABEL_WIDTH * useWindowDimensions().fontScale;
+  const width = LABEL_WIDTH * useTextScale();
   return (
     <Row gap="xs">
       <Text size={12} tone="muted" style={{ width }}>

@@ -1,0 +1,34 @@
+import { useRef } from 'react';
+import { KeyboardAvoidingView, ScrollView, TextInput } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+const LABEL_ROOM = 32;
+const HINT_ROOM = 40;
+
+/** A view as tall as the window that gives way to the keyboard. Its children's room for the home bar goes under it. */
+export const AboveKeyboard = (props) => (
+  <KeyboardAvoidingView {...props} behavior="padding" keyboardVerticalOffset={-useSafeAreaInsets().bottom} />
+);
+
+/** When the keyboard takes its room, this scrolls to the focused field and as much of `roomBelow` it as will fit. */
+export function FieldScrollView({ roomBelow = HINT_ROOM, ...props }) {
+  const [view, content, offset] = [useRef(null), useRef(null), useRef(0)];
+
+  function reveal({ nativeEvent: { layout } }) {
+    TextInput.State.currentlyFocusedInput()?.measureLayout(content.current, (_left, top, _width, height) => {
+      const y = Math.min(top - LABEL_ROOM, top + height + roomBelow - layout.height);
+      if (y > offset.current) view.current?.scrollTo({ y });
+    });
+  }
+
+  return (
+    <ScrollView
+      {...props}
+      ref={view}
+      innerViewRef={content}
+      keyboardDismissMode="interactive"
+      onLayout={reveal}
+      onScroll={({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.y)}
+    />
+  );
+}

@@ -1,0 +1,1 @@
+// A browser knows every time zone already.
