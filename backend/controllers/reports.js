@@ -1,5 +1,3 @@
-import { TZDate } from '@date-fns/tz';
-import { format } from 'date-fns/format';
 import { unique } from '../../domain/collections.js';
 import { LIMITS } from '../../domain/limits.js';
 import { rowsByPage } from '../../domain/pages.js';
@@ -47,15 +45,9 @@ const csvColumns = (columns, { currency }) => [
 export async function reportCsv({ name, columns }, read, context, query) {
   const pageAt = pagesOf(read, context, { ...query, limit: LIMITS.pageSize });
   const first = await pageAt();
-  const instants = columns.filter(({ kind }) => kind === 'dateTime');
-  const companyTime = (instant) =>
-    instant && format(new TZDate(+new Date(instant), context.company.timeZone), 'yyyy-MM-dd HH:mm');
 
   async function* batches() {
-    for await (const rows of rowsByPage(first, pageAt)) {
-      for (const row of rows) for (const { key } of instants) row[key] = companyTime(row[key]);
-      yield withNames(context, rows);
-    }
+    for await (const rows of rowsByPage(first, pageAt)) yield withNames(context, rows);
   }
   return csvFile(`${name}-${context.today}`, csvColumns(columns, context.company), batches());
 }

@@ -16,7 +16,7 @@ const FIELDS = [
 ];
 
 // Adding up in bulk is quicker than going product by product.
-const LONGER_STEPS = 4;
+const LONGER_STEPS = 2;
 
 const atLeast = (index) => (index < AGES.length ? sql.raw(`at_least_${index}`) : sql`0`);
 
