@@ -1,4 +1,5 @@
 // The phone's copy of an open count. It is kept in blocks, so that storing one line's change does not store them all.
+import { indexBy } from '../../domain/collections';
 import { LineList } from '../../domain/counts/lineList';
 import { placeKey } from '../../domain/counts/stockCount';
 import { enqueue } from '../stores/outbox';
@@ -39,8 +40,7 @@ class CountCopy {
   /** The count without its lines, once they have all arrived. */
   count;
   savedAt;
-  /** Moves on whenever there is something new to draw. */
-  edition = 0;
+  unsentCount = 0;
 
   #since;
   #blocks = [];
@@ -83,6 +83,14 @@ class CountCopy {
     this.#announce();
     await this.#store(blocks);
   }
+
+  /** Lays the entries that wait in the outbox over the server's lines. */
+  showUnsent = ({ items }) => {
+    const waiting = items.filter((item) => item.countId === this.id && !item.refusal);
+    this.unsentCount = waiting.length;
+    this.list.overlay(indexBy(waiting, (item) => item.place));
+    this.#announce();
+  };
 
   /** Resolves once the entry is safe on the phone. `label` says what it is wherever unsent work is listed. */
   enter(line, entry, label) {
@@ -143,7 +151,6 @@ class CountCopy {
   }
 
   #announce() {
-    this.edition += 1;
     this.#listeners.forEach((listener) => listener());
   }
 }

@@ -154,3 +154,30 @@ test('a sheet goes out as CSV and comes back, and is asked for its time since go
   await phone.sees('Different 1');
   assert.equal((await count.read()).lines[0].difference, '-2');
 });
+
+test('figures typed from paper take the paper’s time, and a line can be sent back or cleared', async () => {
+  const { company, count, item, screen } = await countOfItems(server, 1);
+  await company.deliver(item(1), 5);
+  const phone = await open({ as: company, screen });
+  await phone.tap('More');
+  await phone.tap('Type in from paper');
+  await phone.fill({ 'Counted at date': count.date, 'Counted at time': count.frozenAt.slice(11, 16) });
+  await phone.tap('Start typing');
+  await phone.sees(/^From paper counted/);
+  await phone.fill({ Counted: '18' });
+  await phone.tap('Review');
+  await phone.tap(/^Item 1.*−2\spc/);
+  await phone.sees('From paper', /^Moved after it was counted/);
+  await phone.tap('Recount');
+  await phone.sees('Waiting for a recount.');
+
+  await phone.tap('Back');
+  await phone.sees('Count this line again.');
+  await phone.tap('Stop');
+  await phone.fill({ Counted: '15' });
+  await phone.choose('All 1');
+  await phone.sees(`Counted 15 pc by ${company.email}`, 'Different 0');
+  await phone.tap('Note and history');
+  await phone.tap('Clear this line');
+  await phone.sees('Uncounted 1');
+});

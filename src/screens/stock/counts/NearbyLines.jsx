@@ -1,13 +1,12 @@
-import { useStore } from 'zustand';
 import { LINE_FILTERS } from '../../../../domain/counts/lineList';
 import { capitalized } from '../../../../domain/words';
 import { Chips } from '../../../components/Chips';
 import { Stack } from '../../../components/Layout';
-import { EmptyState } from '../../../components/States';
 import { Text } from '../../../components/Text';
 import { useFormat } from '../../../hooks/useCompany';
 import { SPACE } from '../../../theme/tokens';
 import { LineRow } from './LineRow';
+import { useNews } from './useCount';
 
 const LINES_AHEAD = 4;
 
@@ -29,9 +28,9 @@ const Group = ({ title, keys, counter }) =>
   );
 
 /** The line just counted, for a quick correction, and the next few of those that the filter walks through. */
-export function NearbyLines({ counter, currentKey, filter, showsFigures }) {
+export function NearbyLines({ counter, showsFigures }) {
   const { list } = counter;
-  const lastKey = useStore(counter.store, (state) => state.lastKey);
+  const { key: currentKey, lastKey, filter } = useNews(counter);
   const options = filterOptions(list.tally, showsFigures, useFormat());
   return (
     <>
@@ -44,22 +43,4 @@ export function NearbyLines({ counter, currentKey, filter, showsFigures }) {
       <Group title="Up next" keys={list.after(currentKey, filter, LINES_AHEAD)} counter={counter} />
     </>
   );
-}
-
-export function NoLineLeft({ list, filter, showsFigures, onFound }) {
-  const action = { label: 'Add found goods', onPress: onFound };
-  if (!list.tally.all)
-    return (
-      <EmptyState
-        icon="tray"
-        title="The books hold nothing here"
-        text="Add whatever you find."
-        action={action}
-      />
-    );
-  if (filter !== 'uncounted') return <EmptyState icon="check" tone="success" title={`No ${filter} lines`} />;
-  const text = showsFigures
-    ? 'Review the differences, then finalize.'
-    : 'An admin reviews and finalizes a blind count.';
-  return <EmptyState icon="check-all" tone="success" title="Every line is counted" {...{ text, action }} />;
 }

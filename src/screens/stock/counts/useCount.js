@@ -1,13 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { useMemo, useSyncExternalStore } from 'react';
-import { indexBy } from '../../../../domain/collections';
+import { startTransition, useEffect, useMemo, useReducer, useSyncExternalStore } from 'react';
 import { countCopyQuery } from '../../../api/countCopy';
 import { useFormat } from '../../../hooks/useCompany';
 import { useOutbox } from '../../../stores/outbox';
 import { Counter } from './counter';
 
 const POLL_MS = 3000;
+const NEWS_MS = 120;
 
 const NO_NEWS = () => () => {};
 
@@ -18,6 +18,33 @@ export function useUnsentEntries(countId) {
     const own = items.filter((item) => item.countId === countId);
     return { waiting: own.filter((item) => !item.refusal), refused: own.filter((item) => item.refusal) };
   }, [items, countId]);
+}
+
+/**
+ * Draws a part of the screen again soon after the lines change or the counter moves on, so that the next line never
+ * waits for it. Gives the counter's state.
+ */
+export function useNews({ copy, store }) {
+  const [, redraw] = useReducer((edition) => edition + 1, 0);
+  useEffect(() => {
+    let timer;
+    function hear() {
+      timer ??= setTimeout(() => {
+        timer = null;
+        startTransition(redraw);
+      }, NEWS_MS);
+    }
+    const stops = [
+      copy.subscribe(hear),
+      store.subscribe(
+        (state, before) => (state.key !== before.key || state.filter !== before.filter) && hear(),
+      ),
+      () => clearTimeout(timer),
+    ];
+    hear();
+    return () => stops.forEach((stop) => stop());
+  }, [copy, store]);
+  return store.getState();
 }
 
 /** A count that keeps itself up to date, as a read whose `data` is its header, with this person's `counter`. */
@@ -38,10 +65,11 @@ export function useCount(id) {
     subscribed: useIsFocused(),
     refetchInterval: () => copy?.count?.status === 'open' && POLL_MS,
   });
-  useSyncExternalStore(copy?.subscribe ?? NO_NEWS, () => copy?.edition);
-
-  const { waiting } = useUnsentEntries(id);
-  useMemo(() => copy?.list.overlay(indexBy(waiting, (item) => item.place)), [copy, waiting]);
+  useSyncExternalStore(copy?.subscribe ?? NO_NEWS, () => copy?.count?.status);
+  useEffect(() => {
+    copy?.showUnsent(useOutbox.getState());
+    return copy && useOutbox.subscribe(copy.showUnsent);
+  }, [copy]);
 
   const data = counter && !(error?.status < 500) ? copy.count : undefined;
   return { data, error, refetch, staleSince: data && error ? copy.savedAt : null, counter };
