@@ -25,7 +25,9 @@ export async function start(settings) {
   const stopBackups = databaseUrl
     ? null
     : scheduleBackups(database.db, settings, { isNew: format === 'empty' });
-  console.log(`Inventory Supply Chain is at http://${host.includes(':') ? `[${host}]` : host}:${port}`);
+  // Passkeys work at localhost, but not at an IP address.
+  const shownHost = host === '127.0.0.1' ? 'localhost' : host.includes(':') ? `[${host}]` : host;
+  console.log(`Inventory Supply Chain is at http://${shownHost}:${port}`);
 
   // npm passes a signal on, so it can arrive twice.
   let stopping;

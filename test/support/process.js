@@ -62,7 +62,7 @@ export async function spawnServer(env, command = OUR_COMMAND) {
     }
   }
 
-  server.url = await printed(' is at ');
+  server.url = (await printed(' is at ')).replace('localhost', '127.0.0.1');
   server.signIn = (email) => {
     const from = server.output.length;
     return signInAt(server.url, (address) => printed(`Sign-in code for ${address}: `, from), email);

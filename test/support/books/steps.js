@@ -153,7 +153,10 @@ async function loadVan(trader, { day, warehouse, lines: [{ shelf, ...line }] }) 
   const body = { vehicleId: vehicle.id, warehouseId: trader.ids[warehouse], date: trader.day(day) };
   await sendOff(
     trader,
-    await trader.saved('canvas-loads', { ...body, lines: [{ productId: trader.ids[line.product], loadedQty: line.qty, price: 1 }] }),
+    await trader.saved('canvas-loads', {
+      ...body,
+      lines: [{ productId: trader.ids[line.product], loadedQty: line.qty, price: 1 }],
+    }),
     day,
     [line],
   );
