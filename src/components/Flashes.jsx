@@ -15,7 +15,7 @@ function Flash({ message: { message, type } }) {
   // Over the header's title, so that neither Back nor the page is covered.
   const place = { padding: SPACE.xs, paddingLeft: TARGET + SPACE.xs, marginTop: useSafeAreaInsets().top };
   return (
-    <Stack style={[COLUMN, place]} accessibilityLiveRegion="polite">
+    <Stack pointerEvents="none" style={[COLUMN, place]} accessibilityLiveRegion="polite">
       <Stack style={{ borderRadius: RADIUS.field, boxShadow: useColors().cardShadow }}>
         <Notice tone={type}>{message}</Notice>
       </Stack>
