@@ -1,0 +1,80 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { Company } from '../../support/company.js';
+import { startServer } from '../../support/server.js';
+
+const server = await startServer();
+
+async function companyWithFleet(settings) {
+  const company = await Company.open(server, settings);
+  const product = await company.product('A', { weightKg: '2.5' });
+  await company.opening(product, 30, '0.333333', { date: company.day(-9) });
+  const [van, truck] = [
+    await company.post('/vehicles', { plate: 'VAN' }),
+    await company.post('/vehicles', { plate: 'TRUCK' }),
+  ];
+  return { company, product, van, truck };
+}
+
+test('the shipments report carries the cost of goods sold, by the company’s day of departure', async () => {
+  const { company, product, van, truck } = await companyWithFleet({ timeZone: 'Asia/Tokyo' });
+  const w2 = await company.post('/warehouses', { name: 'W2' });
+  await company.opening(product, 1, 7, { warehouseId: w2.id });
+  const ship = (vehicle, notes) =>
+    company.post('/shipments', { vehicleId: vehicle.id, deliveryNoteIds: notes.map(({ id }) => id) });
+  const [kept, reversed] = [await company.deliver(product, 10), await company.deliver(product, 1)];
+  const early = await ship(truck, [
+    kept,
+    reversed,
+    await company.deliver(product, 1, { warehouseId: w2.id }),
+  ]);
+  await company.post(`/shipments/${early.id}/depart`, { departAt: `${company.day(-2)}T00:30:00+09:00` });
+  await company.reverse('delivery-notes', reversed);
+  await ship(van, [await company.deliver(product, 5)]);
+
+  const report = (query = '') => company.get(`/reports/shipments?${query}`);
+  const { rows, totals } = await report();
+  assert.deepEqual(
+    rows.map((row) => [row.vehiclePlate, row.status, row.date, row.notes, row.weightKg, row.cost]),
+    [
+      ['VAN', 'planned', company.day(), 1, '12.5', '1.67'],
+      ['TRUCK', 'in_transit', company.day(-2), 2, '27.5', '10.33'],
+    ],
+  );
+  assert.deepEqual(totals, { notes: 3, weightKg: '40', cost: await company.balanceOf('cogs') });
+  assert.equal((await report(`from=${company.day(-2)}&to=${company.day(-2)}`)).totals.cost, '10.33');
+  assert.equal((await report(`vehicleId=${van.id}`)).totals.cost, '1.67');
+  assert.deepEqual((await report(`warehouseId=${w2.id}`)).totals, {
+    notes: 1,
+    weightKg: '2.5',
+    cost: '7.00',
+  });
+});
+
+test('the canvassing report shows the takings beside the cost that settling posted', async () => {
+  const { company, product, van, truck } = await companyWithFleet();
+  const load = (vehicle, loadedQty, price) =>
+    company.posted('canvas-loads', [{ product, loadedQty, price }], {
+      vehicleId: vehicle.id,
+      date: company.day(-3),
+    });
+  const settle = ({ id }, soldQty, returnedQty, date) =>
+    company.post(`/canvas-loads/${id}/settle`, {
+      lines: [{ productId: product.id, soldQty, returnedQty }],
+      date,
+    });
+  await settle(await load(van, 10, '0.505'), 7, 3, company.day(-2));
+  await settle(await load(truck, 5, 1), 5, 0);
+  await company.reverse('canvas-loads', await settle(await load(van, 2, 1), 1, 1));
+  await load(van, 4, 1);
+
+  const report = (query = '') => company.get(`/reports/canvassing?${query}`);
+  const { rows, totals } = await report();
+  assert.deepEqual(
+    rows.map((row) => [row.productName, row.loadedQty, row.soldQty, row.returnedQty]),
+    [['A', '15', '12', '3']],
+  );
+  assert.deepEqual(totals, { takings: '8.54', cost: await company.balanceOf('cogs'), margin: '4.54' });
+  assert.equal((await report(`from=${company.day(-2)}&to=${company.day(-1)}`)).totals.takings, '3.54');
+  assert.equal((await report(`vehicleId=${truck.id}`)).totals.takings, '5.00');
+});
