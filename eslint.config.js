@@ -17,14 +17,23 @@ const mayNotImport = (files, folders) => ({
 
 // These work in Chromium, so only lint can catch them before a phone does.
 const NOT_ON_HERMES = 'Hermes lacks this or gets it wrong.';
+const lacking = (key, names, where) =>
+  names.split(' ').map((name) => ({ ...where, [key]: name, message: NOT_ON_HERMES }));
 const hermesRules = {
-  'no-restricted-globals': ['error', { name: 'crypto', message: NOT_ON_HERMES }],
+  'no-restricted-globals': [
+    'error',
+    ...lacking('name', 'crypto localStorage sessionStorage navigator Blob BroadcastChannel'),
+  ],
   'no-restricted-properties': [
     'error',
-    { property: 'toSorted', message: NOT_ON_HERMES },
-    { object: 'Object', property: 'groupBy', message: NOT_ON_HERMES },
-    { object: 'Map', property: 'groupBy', message: NOT_ON_HERMES },
-    { object: 'Intl', property: 'NumberFormat', message: NOT_ON_HERMES },
+    ...lacking('property', 'toSorted'),
+    ...lacking('object', 'Object Map', { property: 'groupBy' }),
+    ...lacking('property', 'fromAsync', { object: 'Array' }),
+    ...lacking(
+      'property',
+      'NumberFormat DisplayNames ListFormat PluralRules RelativeTimeFormat Segmenter supportedValuesOf',
+      { object: 'Intl' },
+    ),
   ],
 };
 
@@ -63,16 +72,20 @@ export default [
       'react-hooks/rules-of-hooks': 'error',
     },
   },
-  { files: ['src/**/*.{js,jsx}', 'domain/**'], rules: hermesRules },
+  { files: ['src/**/*.{js,jsx}', 'domain/**'], ignores: ['**/*.web.{js,jsx}'], rules: hermesRules },
   {
     files: ['src/**/*.{js,jsx}'],
-    ignores: ['src/theme/**'],
+    ignores: ['src/theme/**', 'src/platform/{Overlay,keyboard}*'],
     rules: {
       'no-restricted-syntax': [
         'error',
         {
           selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
           message: 'Colours come from the theme.',
+        },
+        {
+          selector: 'ImportSpecifier[imported.name=/^(Alert|Modal|KeyboardAvoidingView)$/]',
+          message: 'This differs between iOS, Android and the web. Use Sheet or Screen.',
         },
       ],
     },

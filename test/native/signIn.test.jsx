@@ -5,18 +5,7 @@ import { refreshTokenStore } from '../../src/platform/secrets';
 import { SignInScreen } from '../../src/screens/account/SignInScreen';
 import { THEMES } from '../../src/theme/themes';
 
-jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
 jest.mock('expo-constants', () => ({ expoConfig: { extra: { apiUrl: process.env.SERVER_URL } } }));
-jest.mock('expo-secure-store', () => {
-  const keychain = new Map();
-  return {
-    getItemAsync: async (key) => keychain.get(key) ?? null,
-    setItemAsync: async (key, value) => keychain.set(key, value),
-    deleteItemAsync: async (key) => keychain.delete(key),
-  };
-});
 configure({ asyncUtilTimeout: 30_000 });
 
 const BUILT_IN = process.env.SERVER_URL;
