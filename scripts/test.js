@@ -30,6 +30,9 @@ const lint = async () =>
   (await runTool('eslint/bin/eslint.js', ['.', '--max-warnings', '0'])) &&
   runTool('prettier/bin/prettier.cjs', ['--check', '.']);
 
+// Hermes's compiler refuses syntax that phones cannot run, but it has no build for Arm Linux.
+const HERMES = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
+
 const SUITES = {
   lint: { run: lint },
   domain: { run: () => runTests('domain') },
@@ -40,8 +43,7 @@ const SUITES = {
   browser: { run: inBrowser, lacks: !findChromium() && 'Chromium' },
   native: { run: () => runTool('jest/bin/jest.js', []) },
   bundles: {
-    run: () =>
-      runExpo(['export', '-p', 'ios', '-p', 'android', '--no-bytecode', '--output-dir', 'dist/native']),
+    run: () => runExpo(['export', '-p', 'ios', '-p', 'android', ...HERMES, '--output-dir', 'dist/native']),
   },
 };
 

@@ -1,5 +1,5 @@
-import { getRandomBytes } from 'expo-crypto';
+import { getRandomValues } from 'expo-crypto';
 import { v4 } from 'uuid';
 
 // A browser has randomUUID only on HTTPS, but random bytes everywhere.
-export const newId = () => v4({ random: getRandomBytes(16) });
+export const newId = () => v4({ random: getRandomValues(new Uint8Array(16)) });

@@ -1,3 +1,5 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
 import FlashMessage, { showMessage } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '../theme/styles';
@@ -12,6 +14,10 @@ export const flashWarning = (message) => showMessage({ message, type: 'warning',
 export const flashError = ({ message }) => showMessage({ message, type: 'danger', duration: 6000 });
 
 function Flash({ message: { message, type } }) {
+  useEffect(() => {
+    // VoiceOver has no live regions.
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
   // Over the header's title, so that neither Back nor the page is covered.
   const place = { padding: SPACE.xs, paddingLeft: TARGET + SPACE.xs, marginTop: useSafeAreaInsets().top };
   return (

@@ -14,7 +14,7 @@ jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock
 for (const dialog of ['Date', 'Time', 'MaterialDate', 'MaterialTime'])
   require('react-native').NativeModules[`RNC${dialog}Picker`] = {};
 
-jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }));
+jest.mock('expo-crypto', () => ({ getRandomValues: require('node:crypto').randomFillSync }));
 jest.mock('expo-secure-store', () => {
   const keychain = new Map();
   return {
