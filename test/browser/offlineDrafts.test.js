@@ -29,6 +29,8 @@ async function saveUnsentOrder(phone, qty) {
   await phone.sees(/^This draft is safe on this phone/);
 }
 
+const POSTING = /\/post(\?|$)/;
+
 const writes = () => network.passed.filter((line) => /^(POST|PUT|DELETE) \/purchase-orders/.test(line));
 
 test('acceptance 11: offline a draft order saves and Post is disabled; reconnected, it is on another device', async () => {
@@ -116,7 +118,7 @@ test('a post whose reply is lost moves the stock once, however it is tried again
   await phone.tap('Post');
   await phone.sees('1300 Inventory');
   for (let tries = 0; tries < 2; tries++) {
-    await Promise.all([network.cutAfter(/\/post$/), phone.tap('Post')]);
+    await Promise.all([network.cutAfter(POSTING), phone.tap('Post')]);
     await phone.sees(/^Cannot reach the server/, 'Connect to post');
     network.mend();
   }
@@ -124,7 +126,7 @@ test('a post whose reply is lost moves the stock once, however it is tried again
   await phone.confirm('Post');
   await phone.sees('Posted');
 
-  assert.equal(network.passed.filter((line) => line.endsWith('/post')).length, 3);
+  assert.equal(network.passed.filter((line) => POSTING.test(line)).length, 3);
   const [note, ...others] = await company.all('/delivery-notes');
   assert.deepEqual(others, []);
   assert.deepEqual(await company.entryOf(note), ['Dr cogs 20.00', 'Cr inventory 20.00']);

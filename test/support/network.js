@@ -3,6 +3,8 @@ import { createServer, request as forward } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 import { after, afterEach } from 'node:test';
 
+const REQUEST_WAIT_MS = 60_000;
+
 /**
  * The way from phones to the test's server, which a test can make unreliable. Patterns match lines such as
  * "POST /units", and `passed` lists the lines that reached the server. Everything is mended after each test.
@@ -50,13 +52,14 @@ export async function startNetwork(server) {
       faults.set(line, async () => ({ status, headers: { 'content-type': type }, body })),
     /** Resolves once the server has done what was asked, and the connection has died before its reply. */
     cutAfter: (line) =>
-      new Promise((resolve) =>
+      new Promise((resolve, reject) => {
+        setTimeout(reject, REQUEST_WAIT_MS, new Error(`No request matched ${line}`)).unref();
         faults.set(line, async (request) => {
           await pass(request);
           faults.clear();
           resolve(faults.set(/./, async () => null));
-        }),
-      ),
+        });
+      }),
   };
 }
 
