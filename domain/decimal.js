@@ -1,4 +1,5 @@
 import BigConstructor from 'big.js';
+import { LIMITS } from './limits.js';
 
 export const QTY_DECIMALS = 6;
 
@@ -30,6 +31,7 @@ export const max = (a, b) => Decimal(Decimal(a).gt(b) ? a : b);
 export const isZero = (value) => ZERO.eq(value);
 export const isPositive = (value) => ZERO.lt(value);
 export const isNegative = (value) => ZERO.gt(value);
+export const isTooLarge = (value) => Decimal(value).e >= LIMITS.wholeDigits;
 
 /** A quantity, factor or unit cost as the API gives it: no trailing zeros. */
 export const qtyText = (value) => Decimal(value).toString();

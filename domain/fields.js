@@ -1,11 +1,10 @@
 // The building blocks of every schema. Forms and the server validate with the same ones.
 import { z } from 'zod';
-import { Decimal, decimalsIn, isNegative, isPositive, isZero, QTY_DECIMALS } from './decimal.js';
-import { readFigure } from './figures.js';
+import { Decimal, decimalsIn, isNegative, isPositive, isTooLarge, isZero, QTY_DECIMALS } from './decimal.js';
+import { LONGEST_FIGURE, readFigure } from './figures.js';
 import { LIMITS } from './limits.js';
 
 const FLOAT_DIGITS = 15;
-const LONGEST_FIGURE = 60;
 
 const isBlank = (value) => value == null || (typeof value === 'string' && value.trim() === '');
 
@@ -58,12 +57,11 @@ function readDecimal(input) {
 
 function sizeProblem(value) {
   if (decimalsIn(value) > QTY_DECIMALS) return `Use at most ${QTY_DECIMALS} decimals`;
-  if (Decimal(value).e >= LIMITS.wholeDigits)
-    return `Use at most ${LIMITS.wholeDigits} digits before the point`;
+  if (isTooLarge(value)) return `Use at most ${LIMITS.wholeDigits} digits before the point`;
 }
 
 /** A string or a number in, a plain decimal string out. */
-export const decimal = z
+const decimal = z
   .union([z.string(), z.number()], orRequired('Enter a number'))
   .transform((input, context) => {
     const { value, problem = sizeProblem(value) } = readDecimal(input);

@@ -1,3 +1,6 @@
+/** In characters. Longer text is refused without being read. */
+export const LONGEST_FIGURE = 60;
+
 const PLAIN = /^(\d*)(?:\.(\d*))?$/;
 // Thousands, or the lakh grouping of India, with one kind of separator throughout.
 const GROUPED = /^([1-9]\d{0,2}([, '])(?:\d{2,3}\2)*\d{3})(?:\.(\d*))?$/;

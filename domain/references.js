@@ -44,7 +44,6 @@ const FIELDS = {
   shelves: ['shelfId', 'shelfIds', 'defaultShelfId', 'fromShelfId', 'toShelfId'],
   products: ['productId'],
   suppliers: ['supplierId'],
-  'price-lists': ['priceListId'],
   recipes: ['recipeId'],
   vehicles: ['vehicleId'],
   machines: ['machineId'],
@@ -56,7 +55,6 @@ const FIELDS = {
   'purchase-requests': ['requestIds'],
   'purchase-orders': ['poId'],
   'goods-receipts': ['receiptId'],
-  'production-orders': ['productionOrderId'],
   'delivery-notes': ['deliveryNoteIds'],
   shipments: ['shipmentId'],
 };

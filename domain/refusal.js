@@ -15,6 +15,8 @@ export const notFound = (noun) => new Refusal(404, 'not_found', `That ${noun} do
 /** The request is sound, but the state of the books or of the record does not allow it. */
 export const conflict = (code, message, fields) => new Refusal(409, code, message, fields);
 
+export const conflictInField = (path, code, message) => conflict(code, message, { [path]: message });
+
 /** A conflict with another record, which the reply gives as `details` so that the app can offer a way out. */
 export const conflictWith = (details, code, message) => Object.assign(conflict(code, message), { details });
 

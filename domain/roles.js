@@ -1,23 +1,9 @@
-// The one table behind both the app's menu and the server's 403.
-export const MENU_GROUPS = ['master', 'stock', 'purchasing', 'production', 'logistics', 'reports', 'journal'];
+import { MASTER_LISTS } from './masters/lists.js';
 
-const EVERYONE_READS = [
-  'company',
-  'account-map',
-  'units',
-  'categories',
-  'warehouses',
-  'shelves',
-  'products',
-  'suppliers',
-  'price-lists',
-  'recipes',
-  'vehicles',
-  'machines',
-  'downtime-reasons',
-  'stock-balances',
-  'stock-moves',
-];
+// The one table behind both the app's menu and the server's 403.
+const MENU_GROUPS = ['master', 'stock', 'purchasing', 'production', 'logistics', 'reports', 'journal'];
+
+const EVERYONE_READS = ['company', 'account-map', ...MASTER_LISTS, 'stock-balances', 'stock-moves'];
 
 // `reads` holds the documents that a role's own work starts from.
 const STAFF = {

@@ -1,7 +1,7 @@
 // Filters and searches records as the server would, for a phone that cannot ask it.
 import Fuse from 'fuse.js';
 import { stands } from './documents/lifecycle.js';
-import { searchable } from './search.js';
+import { hasWordsOf, searchable } from './search.js';
 
 const SEARCHED_FIELDS = (
   'code plate name barcode number email supplierName customerName productName productCode shelfCode machineName ' +
@@ -19,11 +19,8 @@ export function searchTextOf(record) {
 
 /** The records that have every word of `q`, in their own order. */
 export function withWords(records, q) {
-  const words = searchable(q).split(' ');
-  return records.filter((record) => {
-    const text = searchTextOf(record);
-    return words.every((word) => text.includes(word));
-  });
+  const hasWords = hasWordsOf(q);
+  return records.filter((record) => hasWords(searchTextOf(record)));
 }
 
 /** The records that `q` may be a mistyping of, the nearest first. */

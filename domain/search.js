@@ -6,3 +6,9 @@ export const searchable = (text) =>
   folded(text)
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '');
+
+/** Gives a test of whether a text that is already `searchable` has every word of `q`. */
+export function hasWordsOf(q) {
+  const words = searchable(q).split(' ');
+  return (text) => words.every((word) => text.includes(word));
+}

@@ -2,8 +2,8 @@ import { unique } from '../../domain/collections.js';
 import { LIMITS } from '../../domain/limits.js';
 import { rowsByPage } from '../../domain/pages.js';
 import { plotted } from '../../domain/reports/charts.js';
-import { readCursor, writeCursor } from '../db/paging.js';
 import { withNames } from '../services/records/names.js';
+import { sliceOf } from '../services/records/slices.js';
 import { csvFile } from './csv.js';
 
 /** Gives `pageAt(cursor)`. A report that gives no `nextCursor` has given every row, so it is read once and cut up. */
@@ -13,13 +13,7 @@ function pagesOf(read, context, query) {
     const found = whole ?? (await read(context, { ...query, cursor }));
     if ('nextCursor' in found) return found;
     whole = found;
-    const [start] = cursor ? readCursor(cursor, ['bigint']) : [0];
-    const end = start + query.limit;
-    return {
-      ...whole,
-      rows: whole.rows.slice(start, end),
-      nextCursor: end < whole.rows.length ? writeCursor([end]) : null,
-    };
+    return { ...whole, ...sliceOf(whole.rows, { cursor, limit: query.limit }) };
   };
 }
 

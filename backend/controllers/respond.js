@@ -14,19 +14,18 @@ function inputOf(route, { params, query, body }) {
   };
 }
 
-function replyTo(route, context, input) {
+/** Validates a request and runs its route. A write holds the company's lock unless its route says `locks: false`. */
+export function runRoute(route, context, request) {
+  const input = inputOf(route, request);
   if (!context.company) return route.handle(context, input);
   const handle = async (scope) => withNames(scope, await route.handle(scope, input));
   const { locks = route.method !== 'get' } = route;
   return locks ? withCompanyLock(context, handle) : handle(context);
 }
 
-/**
- * Validates a request, runs its route, and sends what that gives as JSON. A write holds the company's lock unless its
- * route says `locks: false`. A route that sends a file gives a function, which is handed the response.
- */
+/** Sends what a route gives as JSON. A route that sends a file gives a function, which is handed the response. */
 export const respond = (route) => async (request, response) => {
-  const reply = await replyTo(route, response.locals.context, inputOf(route, request));
+  const reply = await runRoute(route, response.locals.context, request);
   response.set('Cache-Control', 'no-store');
   if (typeof reply === 'function') await reply(response);
   else response.status(route.status ?? 200).json(reply);

@@ -12,6 +12,7 @@ import {
   sum,
   ZERO,
 } from '../decimal.js';
+import { valueAtCost } from '../documents/adjustment.js';
 import { bookQty, isCounted, isDifferent } from './line.js';
 
 export const BLOCKERS = {
@@ -54,7 +55,7 @@ function valueGains(gains, cost, decimals) {
   const given = gains.find((line) => line.unitCost)?.unitCost;
   function valueOf(line) {
     const unitCost = line.unitCost ?? (cost ? null : given);
-    if (unitCost) return line.netQty.times(unitCost).round(decimals);
+    if (unitCost) return valueAtCost({ qty: line.netQty, unitCost }, decimals);
     if (isZero(line.netQty)) return ZERO;
     return cost ? share(cost.value, line.netQty, cost.qty, decimals) : null;
   }

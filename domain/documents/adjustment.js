@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { isNegative } from '../decimal.js';
+import { Decimal, isNegative } from '../decimal.js';
 import { choice, date, id, lines, notNegative, notZero, optional, text } from '../fields.js';
 import { POST_AND_REVERSE } from './lifecycle.js';
 
@@ -35,3 +35,6 @@ export const adjustment = {
     })
     .superRefine(checkOpeningLines),
 };
+
+/** What a gain is worth at a unit cost that someone entered. */
+export const valueAtCost = ({ qty, unitCost }, decimals) => Decimal(qty).times(unitCost).round(decimals);

@@ -1,6 +1,4 @@
-import { readingsOf } from '../figures.js';
-
-const LONGEST_FIGURE = 60;
+import { LONGEST_FIGURE, readingsOf } from '../figures.js';
 
 // A spreadsheet saves 1408 as 1.41E+03 if that is how it shows it.
 const notANumber = (text) =>

@@ -9,7 +9,7 @@ export const STOP_KINDS = ['unplanned', 'planned'];
 const CLOCK_MESSAGE = 'Enter a time as HH:MM';
 const clock = (pattern) => z.string(CLOCK_MESSAGE).regex(pattern, CLOCK_MESSAGE);
 
-export const shiftSchema = z.object({
+const shiftSchema = z.object({
   day: wholeNumber(1, 7),
   start: clock(/^([01]\d|2[0-3]):[0-5]\d$/),
   end: clock(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/),

@@ -23,3 +23,7 @@ export const productSchema = z.object({
   weightKg: optional(notNegative),
   archived: optional(flag, false),
 });
+
+/** Why a product cannot be stocked, counted or moved, if it cannot. */
+export const stockProblem = ({ type, name }) =>
+  type === 'service' ? `${name} is a service, so it has no stock` : null;

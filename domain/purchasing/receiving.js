@@ -3,7 +3,7 @@ import { Decimal, isPositive, min, share } from '../decimal.js';
 import { withTax } from '../documents/purchaseOrder.js';
 import { fromBase, toBaseOfRemainder } from '../units.js';
 
-export const progressOf = (order) =>
+const progressOf = (order) =>
   order.lines.map(({ receivedBase = '0', receivedAmount = '0' }) => ({ receivedBase, receivedAmount }));
 
 export const outstandingBase = (orderLine, { receivedBase = '0' } = orderLine) =>

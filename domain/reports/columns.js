@@ -37,3 +37,5 @@ export const PRODUCT_COLUMNS = [
 export const WAREHOUSE_COLUMN = { key: 'warehouseName', label: 'Warehouse' };
 
 export const productQty = (key, label) => ({ key, label, kind: 'qty', unit: 'productUnit' });
+
+export const money = (key, label) => ({ key, label, kind: 'money' });

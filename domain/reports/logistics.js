@@ -1,4 +1,4 @@
-import { PRODUCT_COLUMNS, productQty } from './columns.js';
+import { money, PRODUCT_COLUMNS, productQty } from './columns.js';
 
 const FILTERS = { filters: ['period', 'warehouseId', 'vehicleId'], period: '30 days' };
 
@@ -17,7 +17,7 @@ export const shipmentsReport = {
     { key: 'driverLabel', label: 'Driver' },
     { key: 'notes', label: 'Delivery notes', kind: 'count' },
     { key: 'weightKg', label: 'Weight (kg)', kind: 'qty' },
-    { key: 'cost', label: 'Cost of goods', kind: 'money' },
+    money('cost', 'Cost of goods'),
   ],
   charts: [{ key: 'shipmentsByDay', title: 'Shipments', shape: 'timeline', kind: 'count' }],
   opens: ({ shipmentId }) => ['shipments/view', { id: shipmentId }],
@@ -35,9 +35,9 @@ export const canvassingReport = {
     productQty('loadedQty', 'Loaded'),
     productQty('soldQty', 'Sold'),
     productQty('returnedQty', 'Returned'),
-    { key: 'cost', label: 'Cost', kind: 'money' },
-    { key: 'margin', label: 'Margin', kind: 'money' },
-    { key: 'takings', label: 'Takings', kind: 'money' },
+    money('cost', 'Cost'),
+    money('margin', 'Margin'),
+    money('takings', 'Takings'),
   ],
   charts: [{ key: 'takingsByDay', title: 'Takings', shape: 'timeline', kind: 'money' }],
   opens: ({ productId, productName }, { from, to, ...filters }) => [

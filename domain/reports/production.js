@@ -1,4 +1,4 @@
-import { PRODUCT_COLUMNS, productQty } from './columns.js';
+import { money, PRODUCT_COLUMNS, productQty } from './columns.js';
 
 export const productionReport = {
   name: 'production',
@@ -15,8 +15,8 @@ export const productionReport = {
     productQty('actualQty', 'Made'),
     { key: 'yieldPct', label: 'Yield', kind: 'percent' },
     { key: 'unitCost', label: 'Unit cost', kind: 'price' },
-    { key: 'ruined', label: 'Ruined', kind: 'money' },
-    { key: 'cost', label: 'Cost of output', kind: 'money' },
+    money('ruined', 'Ruined'),
+    money('cost', 'Cost of output'),
   ],
   charts: [
     {

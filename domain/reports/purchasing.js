@@ -1,6 +1,6 @@
-const SUPPLIER_COLUMN = { key: 'supplierName', label: 'Supplier' };
+import { money } from './columns.js';
 
-const money = (key, label) => ({ key, label, kind: 'money' });
+const SUPPLIER_COLUMN = { key: 'supplierName', label: 'Supplier' };
 
 export const purchasingReport = {
   name: 'purchasing',

@@ -1,9 +1,8 @@
-import { PRODUCT_COLUMNS, productQty, WAREHOUSE_COLUMN } from './columns.js';
+import { money, PRODUCT_COLUMNS, productQty, WAREHOUSE_COLUMN } from './columns.js';
 
 // Where a row has many quantities, its unit is given once.
 const UNIT_COLUMN = { key: 'productUnit', label: 'Unit' };
 const qty = (key, label) => ({ key, label, kind: 'qty' });
-const money = (key, label) => ({ key, label, kind: 'money' });
 const offTable = (column) => ({ ...column, offTable: true });
 
 export const stockMovement = {

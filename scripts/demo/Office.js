@@ -1,11 +1,10 @@
+import { runRoute } from '../../backend/controllers/respond.js';
 import { routes } from '../../backend/routes/index.js';
 import { createCompany } from '../../backend/services/accounts/companies.js';
 import { userWithEmail } from '../../backend/services/accounts/users.js';
-import { companyContext, withCompanyLock } from '../../backend/services/context.js';
-import { withNames } from '../../backend/services/records/names.js';
+import { companyContext } from '../../backend/services/context.js';
 import { dayOf } from '../../domain/dates.js';
 import { can } from '../../domain/roles.js';
-import { validate } from '../../domain/validate.js';
 
 export const STAFF = ['warehouse', 'purchaser', 'planner', 'logistics'];
 
@@ -54,16 +53,11 @@ export class Office {
   #call(method, path, { id, query = {}, body = {} }) {
     const route = routes.find((one) => one.method === method && one.path === path);
     const user = this.people.find(({ role }) => can(role, route.permission));
-    const input = {
-      id,
-      query: route.query && validate(route.query, query),
-      body: route.body && validate(route.body, body),
-    };
     const { runtime, company, now, today } = this;
-    const context = companyContext(runtime.db, company, user);
-    const handle = async (scope) =>
-      withNames(scope, await route.handle({ ...scope, runtime, now, today }, input));
-    return route.locks === false ? handle(context) : withCompanyLock(context, handle);
+    const handle = (context, input) => route.handle({ ...context, runtime, now, today }, input);
+    const request = { params: { id }, query, body };
+    // Reads take the lock too, since that is what reads the company afresh.
+    return runRoute({ locks: true, ...route, handle }, companyContext(runtime.db, company, user), request);
   }
 
   read = (path, query) => this.#call('get', path, { query });

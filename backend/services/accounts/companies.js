@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { companySchema, currencyDecimalsOf } from '../../../domain/company.js';
-import { conflict } from '../../../domain/refusal.js';
+import { conflictInField } from '../../../domain/refusal.js';
 import { companyContext } from '../context.js';
 import { openAccounts } from '../ledger/accounts.js';
 import { addUsualReasons } from '../machines/masters.js';
@@ -55,7 +55,7 @@ export async function updateCompany(context, body) {
     (await fromCompany(context, 'documents').select('id').limit(1).executeTakeFirst())
   ) {
     const message = 'The currency cannot change once there are documents';
-    throw conflict('in_use', message, { currency: message });
+    throw conflictInField('currency', 'in_use', message);
   }
   const updated = await db
     .updateTable('companies')

@@ -3,7 +3,8 @@ import { sql } from 'kysely';
 import { indexBy } from '../../../domain/collections.js';
 import { timeOfEntry } from '../../../domain/counts/clock.js';
 import { placeKey } from '../../../domain/counts/stockCount.js';
-import { conflict, invalidField, Refusal } from '../../../domain/refusal.js';
+import { stockProblem } from '../../../domain/masters/catalog.js';
+import { conflictInField, invalidField, Refusal } from '../../../domain/refusal.js';
 import { listed } from '../../../domain/words.js';
 import { companyKey, rowsOf, tableOf } from '../../db/sql.js';
 import { resolveReferences } from '../records/references.js';
@@ -36,7 +37,7 @@ async function withoutRepeats({ db, company }, entries) {
     const earlier = entry.id && seen.get(entry.id);
     if (earlier && earlier.fingerprint !== entry.fingerprint) {
       const message = 'This id already belongs to an entry with other figures';
-      throw conflict('id_taken', message, { [`entries.${entry.index}.id`]: message });
+      throw conflictInField(`entries.${entry.index}.id`, 'id_taken', message);
     }
     seen.set(entry.id, entry);
     return !earlier;
@@ -49,9 +50,8 @@ async function checkFoundGoods(context, count, found) {
   );
   const find = await resolveReferences(context, { entries });
   for (const { productId, shelfId, index } of found) {
-    const { type, name } = find('products', productId);
-    if (type === 'service')
-      throw invalidField(`entries.${index}.productId`, `${name} is a service, so it has no stock`);
+    const problem = stockProblem(find('products', productId));
+    if (problem) throw invalidField(`entries.${index}.productId`, problem);
     checkShelf(count, find('shelves', shelfId), `entries.${index}.shelfId`);
   }
 }

@@ -2,27 +2,22 @@
 import { sql } from 'kysely';
 import { scopesOverlap, stockCount } from '../../../domain/counts/stockCount.js';
 import { LIMITS } from '../../../domain/limits.js';
-import { conflict, invalidField } from '../../../domain/refusal.js';
+import { shelfProblem } from '../../../domain/masters/places.js';
+import { conflictInField, invalidField } from '../../../domain/refusal.js';
 import { companyKey, isAnyOf, rowsOf, tableOf } from '../../db/sql.js';
-import { documentOf } from '../documents/rows.js';
+import { documentsWithStatus } from '../documents/rows.js';
 import { takeNumber } from '../ledger/numbers.js';
 import { withNames } from '../records/names.js';
-import { fromCompany, onRecord } from '../records/tables.js';
+import { onRecord } from '../records/tables.js';
 import { lineName, PLACE_COLUMNS } from './lines.js';
 
 const TOO_MANY = `A count holds at most ${LIMITS.countLines} lines. Count some shelves or categories at a time.`;
 
-const overlap = (message) => conflict('count_overlap', message, { lines: message });
+const overlap = (message) => conflictInField('lines', 'count_overlap', message);
 
 async function otherOpenCounts(context, count) {
-  const rows = await fromCompany(context, 'documents')
-    .selectAll()
-    .where('entity', '=', stockCount.entity)
-    .where('status', '=', 'open')
-    .execute();
-  return rows
-    .map(documentOf)
-    .filter((other) => other.warehouseId === count.warehouseId && other.id !== count.id);
+  const open = await documentsWithStatus(context, stockCount.entity, 'open');
+  return open.filter((other) => other.warehouseId === count.warehouseId && other.id !== count.id);
 }
 
 async function checkNoSharedLine(context, others, lines) {
@@ -78,8 +73,8 @@ const stockInScope = (company, { warehouseId, shelfIds, categoryIds }) => sql`
     and ${categoryIds.length ? inCategories(company, categoryIds) : true}`;
 
 export function checkShelf(count, shelf, field) {
-  if (shelf.warehouseId !== count.warehouseId)
-    throw invalidField(field, `Shelf ${shelf.code} is in another warehouse`);
+  const problem = shelfProblem(shelf, count.warehouseId);
+  if (problem) throw invalidField(field, problem);
 }
 
 export function prepareCount({ company, now }, count, { find }) {

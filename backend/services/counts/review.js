@@ -5,13 +5,12 @@ import { isDifferent } from '../../../domain/counts/line.js';
 import { placeKey } from '../../../domain/counts/stockCount.js';
 import { amountsAsText, Decimal, ZERO } from '../../../domain/decimal.js';
 import { against, journalLines } from '../../../domain/ledger/entry.js';
-import { readCursor, writeCursor } from '../../db/paging.js';
 import { companyKey, rowsOf, tableOf } from '../../db/sql.js';
-import { documentOf } from '../documents/rows.js';
+import { documentsWithStatus } from '../documents/rows.js';
 import { listAccounts } from '../ledger/accounts.js';
 import { lastIncomingMoves } from '../ledger/costs.js';
 import { POOL_COLUMNS } from '../ledger/load.js';
-import { fromCompany } from '../records/tables.js';
+import { sliceOf } from '../records/slices.js';
 import { checkSeesFigures } from './access.js';
 import { loadLines, presentLines } from './lines.js';
 
@@ -43,12 +42,8 @@ export async function valueLines(context, count, lines) {
 }
 
 async function componentsInProduction(context, { warehouseId }) {
-  const rows = await fromCompany(context, 'documents')
-    .selectAll()
-    .where('entity', '=', 'production-orders')
-    .where('status', '=', 'in_progress')
-    .execute();
-  const orders = rows.map(documentOf).filter((order) => order.warehouseId === warehouseId);
+  const started = await documentsWithStatus(context, 'production-orders', 'in_progress');
+  const orders = started.filter((order) => order.warehouseId === warehouseId);
   return new Set(orders.flatMap((order) => order.components.map(productIdOf)));
 }
 
@@ -84,12 +79,11 @@ async function entryFor(context, { gains, losses }) {
 }
 
 /** What finalizing would post or, once that is done, the variance report. With no `limit`, every row. */
-export async function reviewCount(context, count, { cursor, limit = Infinity }) {
+export async function reviewCount(context, count, paging) {
   checkSeesFigures(context, count);
   const lines = await reviewedLines(context, count);
-  const [totals, rows] = [totalsOf(lines), ranked(lines)];
-  const [start] = cursor ? readCursor(cursor, ['bigint']) : [0];
-  const page = rows.slice(start, start + limit);
+  const totals = totalsOf(lines);
+  const { rows: page, nextCursor } = sliceOf(ranked(lines), paging);
   return {
     rows: presentLines(context, count, page).map((row, index) => {
       const { blocker = null, cautions = [] } = page[index];
@@ -102,6 +96,6 @@ export async function reviewCount(context, count, { cursor, limit = Infinity }) 
     },
     entry: await entryFor(context, totals),
     version: count.version,
-    nextCursor: start + limit < rows.length ? writeCursor([start + limit]) : null,
+    nextCursor,
   };
 }

@@ -4,7 +4,7 @@ import { notNegative } from '../../../domain/fields.js';
 import { refuseBadCells } from '../../../domain/imports/badCells.js';
 import { openingStockImport } from '../../../domain/imports/openingStock.js';
 import { LIMITS } from '../../../domain/limits.js';
-import { unitSchema } from '../../../domain/masters/catalog.js';
+import { stockProblem, unitSchema } from '../../../domain/masters/catalog.js';
 import { invalid } from '../../../domain/refusal.js';
 import { folded } from '../../../domain/search.js';
 import { withCompanyLock } from '../context.js';
@@ -76,7 +76,7 @@ async function withRecords(context, { warehouseId }, rows) {
 function problemOf(row, earlier) {
   if (!row.shelfId) return ['shelfCode', `This warehouse has no shelf ${row.shelfCode}`];
   if (!row.productId) return ['productCode', `No product has the code ${row.productCode}`];
-  if (row.type === 'service') return ['productCode', `${row.name} is a service, so it has no stock`];
+  if (stockProblem(row)) return ['productCode', stockProblem(row)];
   if (row.unit && folded(row.unit) !== folded(row.baseUnit))
     return ['unit', `Count ${row.name} in ${row.baseUnit}`];
   if (earlier)

@@ -1,5 +1,6 @@
-import { isZero, qtyText } from '../../../domain/decimal.js';
-import { LIMITS } from '../../../domain/limits.js';
+import { isTooLarge, isZero, qtyText } from '../../../domain/decimal.js';
+import { stockProblem } from '../../../domain/masters/catalog.js';
+import { shelfProblem } from '../../../domain/masters/places.js';
 import { invalid } from '../../../domain/refusal.js';
 import { factorOf, toBase } from '../../../domain/units.js';
 
@@ -19,21 +20,17 @@ export function completeLines(
   return lines.map((line, index) => {
     const refusal = (field, message) => badLine(index, field, message, list);
     const product = find('products', line.productId);
-    if (product.type === 'service' && !allowServices) {
-      throw refusal('productId', `${product.name} is a service, so it has no stock`);
-    }
+    if (!allowServices && stockProblem(product)) throw refusal('productId', stockProblem(product));
     for (const [field, warehouseId] of Object.entries(shelves)) {
-      const shelf = line[field] && find('shelves', line[field]);
-      if (shelf && shelf.warehouseId !== warehouseId)
-        throw refusal(field, `Shelf ${shelf.code} is in another warehouse`);
+      const problem = line[field] && shelfProblem(find('shelves', line[field]), warehouseId);
+      if (problem) throw refusal(field, problem);
     }
     const factor = line.factor ?? factorOf(product, line.unitId);
     if (!factor) throw refusal('unitId', `${product.name} has no unit ${find('units', line.unitId).code}`);
     const qtyBase = toBase(line[qtyField], factor);
     if (isZero(qtyBase) && !(allowZero && isZero(line[qtyField])))
       throw refusal(qtyField, 'That is too little to count in the base unit');
-    if (qtyBase.e >= LIMITS.wholeDigits)
-      throw refusal(qtyField, 'That is too much to store in the base unit');
+    if (isTooLarge(qtyBase)) throw refusal(qtyField, 'That is too much to store in the base unit');
     return { ...line, unitId: line.unitId ?? product.baseUnitId, factor, qtyBase: qtyText(qtyBase) };
   });
 }

@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import { ENTITIES } from '../../../domain/references.js';
 import { notFound } from '../../../domain/refusal.js';
 import { runPrepared } from '../../db/prepared.js';
+import { isAnyOf } from '../../db/sql.js';
 import { fromCompany, onRecord } from '../records/tables.js';
 
 const withResults = (lines, lineResults) =>
@@ -34,6 +35,15 @@ export async function requireDocument(context, entity, id) {
   const row = await findDocumentRow(context, id);
   if (row?.entity !== entity) throw notFound(ENTITIES[entity].noun);
   return documentOf(row);
+}
+
+export async function documentsWithStatus(context, entity, status) {
+  const rows = await fromCompany(context, 'documents')
+    .selectAll()
+    .where('entity', '=', entity)
+    .where('status', '=', status)
+    .execute();
+  return rows.map(documentOf);
 }
 
 export async function insertDocument({ db, company, user, now }, { id = randomUUID(), content, ...columns }) {
@@ -87,6 +97,19 @@ export async function updateDocument(
     version,
   };
 }
+
+/** Makes the same change to several documents: sets columns, and adds to `results`. */
+export const updateDocuments = ({ db, company }, ids, { results, ...columns }) =>
+  db
+    .updateTable('documents')
+    .where('companyId', '=', company.id)
+    .where(isAnyOf('id', ids))
+    .set({
+      ...columns,
+      results: results && sql`results || ${JSON.stringify(results)}::jsonb`,
+      version: sql`version + 1`,
+    })
+    .execute();
 
 /** A document as the API gives it. */
 export async function presentAll(context, type, documents) {

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { groupBy } from '../../../domain/collections.js';
+import { poolKey } from '../../../domain/ledger/stockPool.js';
 import { LIMITS } from '../../../domain/limits.js';
 import { createDraft } from '../documents/drafts.js';
 import { STANDS } from '../documents/list.js';
@@ -35,7 +36,8 @@ const lineText = ({ productId, shelfId, qty, factor = '1', unitCost }) =>
 const contentOf = ({ warehouseId, lines }) =>
   fingerprintOf({ warehouseId, lines: lines.map(lineText).sort() });
 
-const poolOf = ({ warehouseId }, { productId }) => `${warehouseId}/${productId}`;
+const poolKeysOf = ({ warehouseId, lines }) =>
+  lines.map(({ productId }) => poolKey({ productId, warehouseId }));
 
 /**
  * Saves lines as drafts, except those that match an earlier opening line for line, so that a file can be sent again
@@ -52,6 +54,6 @@ export async function saveOpeningDrafts(context, lines) {
     adjustmentIds.push(id);
     if (!twin) saved.push(...draft.lines);
   }
-  const opened = new Set(earlier.flatMap((opening) => opening.lines.map((line) => poolOf(opening, line))));
-  return { adjustmentIds, saved, openedTwice: saved.filter((line) => opened.has(poolOf(line, line))) };
+  const opened = new Set(earlier.flatMap(poolKeysOf));
+  return { adjustmentIds, saved, openedTwice: saved.filter((line) => opened.has(poolKey(line))) };
 }

@@ -1,7 +1,9 @@
 import { unique } from '../../../domain/collections.js';
-import { amountText, Decimal, isZero, sum } from '../../../domain/decimal.js';
+import { amountText, isZero, sum } from '../../../domain/decimal.js';
+import { valueAtCost } from '../../../domain/documents/adjustment.js';
 import { refuseBadCells } from '../../../domain/imports/badCells.js';
 import { openingStockImport } from '../../../domain/imports/openingStock.js';
+import { stockProblem } from '../../../domain/masters/catalog.js';
 import { invalid } from '../../../domain/refusal.js';
 import { folded } from '../../../domain/search.js';
 import { GENERAL_SHELF } from '../../../domain/shelves.js';
@@ -25,8 +27,7 @@ function* problemsIn(rows) {
   for (const { row, product, productCode, unitCost } of rows) {
     const bad = (field, message) => ({ row, column: columns[field], message });
     if (!product) yield bad('productCode', `No product has the code ${productCode}. Add or import it first.`);
-    if (product?.type === 'service')
-      yield bad('productCode', `${product.name} is a service, so it has no stock`);
+    else if (stockProblem(product)) yield bad('productCode', stockProblem(product));
     if (unitCost === null) yield bad('unitCost', 'Required. Enter 0 for goods that cost nothing.');
   }
 }
@@ -81,7 +82,7 @@ async function apply(context, allRows) {
   const { adjustmentIds, saved, openedTwice } = await saveOpeningDrafts(context, lines);
 
   const decimals = context.company.currencyDecimals;
-  const value = sum(saved, ({ qty, unitCost }) => Decimal(qty).times(unitCost).round(decimals));
+  const value = sum(saved, (line) => valueAtCost(line, decimals));
   const warnings = [
     skipped(allRows.length - rows.length, 'with a quantity of 0'),
     skipped(rows.length - saved.length, 'already imported'),

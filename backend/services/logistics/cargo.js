@@ -12,7 +12,7 @@ export const NOTE_WEIGHT = sql`(
   from json_array_elements(note.lines) line, lateral (
     select weight_kg from products where company_id = note.company_id and id = (line ->> 'productId')::uuid limit 1) p)`;
 
-export const weighedNotes = async (context, ids) =>
+const weighedNotes = async (context, ids) =>
   indexBy(
     await fromCompany(context, 'documents as note')
       .crossJoinLateral(NOTE_WEIGHT.as('weight'))

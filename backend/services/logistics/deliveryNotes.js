@@ -28,7 +28,5 @@ export const deliveryNotes = {
   },
   searchedBy: ['customerName', 'destination'],
   prepare: prepareStockLines,
-  // Lets a phone with no signal apply the filter to its own copy of the list.
-  present: (_context, notes) => notes.map((note) => ({ ...note, unplanned: !note.shipmentId })),
   actions: { post: deliver, reverse: leaveShipment },
 };

@@ -7,25 +7,15 @@ import {
   timesAreInOrder,
 } from '../../../domain/documents/shipment.js';
 import { id } from '../../../domain/fields.js';
-import { conflict, invalidField } from '../../../domain/refusal.js';
-import { isAnyOf } from '../../db/sql.js';
-import { requireDocument } from '../documents/rows.js';
+import { conflict, conflictInField, invalidField } from '../../../domain/refusal.js';
+import { requireDocument, updateDocuments } from '../documents/rows.js';
 import { readRecord } from '../masters/records.js';
 import { relink } from '../records/links.js';
 import { withNames } from '../records/names.js';
 import { withCargo } from './cargo.js';
 import { checkNotOnTrip, setVehicleStatus, vehicles } from './vehicles.js';
 
-const changeDocuments = ({ db, company }, ids, changes) =>
-  db
-    .updateTable('documents')
-    .where('companyId', '=', company.id)
-    .where(isAnyOf('id', ids))
-    .set({ ...changes, version: sql`version + 1` })
-    .execute();
-
-const assignNotes = (context, ids, shipmentId) =>
-  changeDocuments(context, ids, { results: sql`results || ${JSON.stringify({ shipmentId })}::jsonb` });
+const assignNotes = (context, ids, shipmentId) => updateDocuments(context, ids, { results: { shipmentId } });
 
 function notesOnlyIn(shipment, other) {
   const others = new Set(other?.deliveryNoteIds);
@@ -33,7 +23,7 @@ function notesOnlyIn(shipment, other) {
 }
 
 async function checkNoteIsFree(context, note) {
-  const refusal = (code, message) => conflict(code, message, { deliveryNoteIds: message });
+  const refusal = (code, message) => conflictInField('deliveryNoteIds', code, message);
   if (note.status === 'draft')
     throw refusal('wrong_status', `Post the delivery note for ${note.customerName} before shipping it`);
   if (!stands(note))
@@ -75,10 +65,10 @@ async function depart(context, shipment, input) {
   await checkNotOnTrip(context, vehicle, 'vehicleId');
   if (vehicle.status === 'maintenance') {
     const message = `${vehicle.plate} is in maintenance`;
-    throw conflict('in_maintenance', message, { vehicleId: message });
+    throw conflictInField('vehicleId', 'in_maintenance', message);
   }
   await setVehicleStatus(context, vehicle.id, 'on_trip');
-  await changeDocuments(context, shipment.deliveryNoteIds, { status: 'shipped' });
+  await updateDocuments(context, shipment.deliveryNoteIds, { status: 'shipped' });
   return { results: { departAt } };
 }
 
@@ -86,14 +76,14 @@ async function arrive(context, shipment, input) {
   const arriveAt = timeOfStep(context, input, 'arriveAt');
   if (!timesAreInOrder({ ...shipment, arriveAt })) throw invalidField('arriveAt', ARRIVES_TOO_EARLY);
   await setVehicleStatus(context, shipment.vehicleId, 'available');
-  await changeDocuments(context, shipment.deliveryNoteIds, { status: 'delivered' });
+  await updateDocuments(context, shipment.deliveryNoteIds, { status: 'delivered' });
   return { results: { arriveAt } };
 }
 
 /** Takes a note that is being reversed out of its shipment. Gives the changes for the note. */
 export async function leaveShipment(context, note) {
   if (!note.shipmentId) return;
-  await changeDocuments(context, [note.shipmentId], {
+  await updateDocuments(context, [note.shipmentId], {
     details: sql`jsonb_set(details, '{deliveryNoteIds}', (details -> 'deliveryNoteIds') - ${note.id}::text)`,
   });
   await relink(context, 'shipments', [{ id: note.shipmentId, before: { deliveryNoteIds: [note.id] } }]);

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { choice } from '../../../domain/fields.js';
 import { VEHICLE_STATUSES, vehicleSchema } from '../../../domain/masters/vehicle.js';
-import { conflict } from '../../../domain/refusal.js';
+import { conflictInField } from '../../../domain/refusal.js';
 import { fromCompany, onRecord } from '../records/tables.js';
 
 /** Refuses a vehicle that is on a trip, naming the shipment and pointing at `field`. */
@@ -14,7 +14,7 @@ export async function checkNotOnTrip(context, vehicle, field) {
     .where(sql`details ->> 'vehicleId'`, '=', vehicle.id)
     .executeTakeFirst();
   const message = `${vehicle.plate} is on a trip until ${number} arrives`;
-  throw conflict('on_trip', message, { [field]: message });
+  throw conflictInField(field, 'on_trip', message);
 }
 
 export const setVehicleStatus = ({ db, company }, id, status) =>

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { firstRepeat } from '../../../domain/collections.js';
 import { choice, id, queryFlag, text } from '../../../domain/fields.js';
 import { categorySchema, PRODUCT_TYPES, productSchema, unitSchema } from '../../../domain/masters/catalog.js';
-import { conflict, invalidField } from '../../../domain/refusal.js';
+import { conflictInField, invalidField } from '../../../domain/refusal.js';
 import { rowsOf } from '../../db/sql.js';
 import { usedInMessage, usesOf } from '../records/links.js';
 import { fromCompany } from '../records/tables.js';
@@ -44,7 +44,7 @@ async function checkFixedFields(context, product, existing) {
   const uses = field ? await usesOf(context, existing.id) : [];
   if (!uses.length) return;
   const message = fixedFieldMessage(field, uses);
-  throw conflict('in_use', message, { [field]: message });
+  throw conflictInField(field, 'in_use', message);
 }
 
 // A scan must find exactly one product.
@@ -55,7 +55,7 @@ async function checkBarcodeIsFree(context, barcode) {
     .executeTakeFirst();
   if (!owner) return;
   const message = `${owner.name} already has this barcode`;
-  throw conflict('duplicate', message, { barcode: message });
+  throw conflictInField('barcode', 'duplicate', message);
 }
 
 async function checkProduct(context, product, { existing }) {

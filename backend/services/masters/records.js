@@ -1,7 +1,7 @@
 // List, read, create, change and delete for every master list. docs/architecture.md describes a `master`.
 import { randomUUID } from 'node:crypto';
 import { ENTITIES } from '../../../domain/references.js';
-import { conflict, notFound } from '../../../domain/refusal.js';
+import { conflict, conflictInField, notFound } from '../../../domain/refusal.js';
 import { filtered, pageOf } from '../../db/paging.js';
 import { changesTo } from '../records/changes.js';
 import { relink, usedInMessage, usesOf } from '../records/links.js';
@@ -39,7 +39,7 @@ async function uniqueRow(context, master, record) {
   const twin = await twins.executeTakeFirst();
   if (!twin) return row;
   const message = `The ${ENTITIES[master.entity].noun} ${twin[master.namedBy]} already exists`;
-  throw conflict('duplicate', message, { [master.namedBy]: message });
+  throw conflictInField(master.namedBy, 'duplicate', message);
 }
 
 export async function listRecords(context, master, query) {

@@ -1,7 +1,6 @@
-import { Decimal, isPositive, isZero } from '../../../domain/decimal.js';
+import { isPositive, isTooLarge, isZero } from '../../../domain/decimal.js';
 import { productionOrder } from '../../../domain/documents/productionOrder.js';
 import { id } from '../../../domain/fields.js';
-import { LIMITS } from '../../../domain/limits.js';
 import { needsOf } from '../../../domain/production/materials.js';
 import { conflict, forbidden, invalidField } from '../../../domain/refusal.js';
 import { listed } from '../../../domain/words.js';
@@ -15,7 +14,7 @@ import { recipeOf, requirementsOf } from './requirements.js';
 const SHORTAGES_NAMED = 3;
 
 async function checkNeedsCanBeStored(context, needs) {
-  const need = needs.find(({ needed }) => isZero(needed) || Decimal(needed).e >= LIMITS.wholeDigits);
+  const need = needs.find(({ needed }) => isZero(needed) || isTooLarge(needed));
   if (!need) return;
   const { productName, needed } = await withNames(context, need);
   const amount = isZero(needed) ? `too little ${productName} to count` : `too much ${productName} to store`;

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { id } from '../../../domain/fields.js';
 import { recipeSchema } from '../../../domain/masters/recipe.js';
-import { conflict, invalidField } from '../../../domain/refusal.js';
+import { conflictInField, invalidField } from '../../../domain/refusal.js';
 import { rowsOf } from '../../db/sql.js';
 import { badLine, completeLines } from '../documents/lines.js';
 import { usedInMessage, usesOf } from '../records/links.js';
@@ -38,7 +38,7 @@ async function checkKeepsProduct(context, recipe, existing) {
   const uses = existing && existing.productId !== recipe.productId ? await usesOf(context, existing.id) : [];
   if (!uses.length) return;
   const message = `${usedInMessage(uses)}, so its product cannot change`;
-  throw conflict('in_use', message, { productId: message });
+  throw conflictInField('productId', 'in_use', message);
 }
 
 async function prepareRecipe(context, recipe, { existing, find }) {

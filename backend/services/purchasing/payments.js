@@ -3,7 +3,7 @@ import { amountsAsText, amountText, Decimal, decimalsIn, isPositive, sum } from 
 import { supplierPayment } from '../../../domain/documents/supplierPayment.js';
 import { id } from '../../../domain/fields.js';
 import { credit, debit } from '../../../domain/ledger/entry.js';
-import { conflict, invalidField } from '../../../domain/refusal.js';
+import { conflictInField, invalidField } from '../../../domain/refusal.js';
 import { counted } from '../../../domain/words.js';
 import { findPayingAccount, listAccounts, openPayingAccount } from '../ledger/accounts.js';
 import { post } from '../ledger/post.js';
@@ -52,7 +52,7 @@ async function preparePayment(context, input, { existing, find }) {
   return { ...payment, accountId: account?.id ?? null, accountCode: account?.code ?? input.accountCode };
 }
 
-const overpayment = (path, message) => conflict('overpayment', message, { [path]: message });
+const overpayment = (path, message) => conflictInField(path, 'overpayment', message);
 
 async function oldestFirst(context, { supplierId, amount }, find) {
   const decimals = context.company.currencyDecimals;

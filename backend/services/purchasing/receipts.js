@@ -4,7 +4,7 @@ import { OPEN_ORDER_STATUSES } from '../../../domain/documents/purchaseOrder.js'
 import { id } from '../../../domain/fields.js';
 import { credit, debit } from '../../../domain/ledger/entry.js';
 import { receiveLines, unreceiveLines } from '../../../domain/purchasing/receiving.js';
-import { conflict, forbidden } from '../../../domain/refusal.js';
+import { conflict, conflictInField, forbidden } from '../../../domain/refusal.js';
 import { badLine, completeLines, ledgerLine } from '../documents/lines.js';
 import { requireDocument } from '../documents/rows.js';
 import { post } from '../ledger/post.js';
@@ -64,7 +64,7 @@ function checkReceivable(order, receipt) {
 async function overReceipt(context, receipt, { index, outstandingQty }) {
   const { productName, unitCode, qty } = await withNames(context, { ...receipt.lines[index] });
   const message = `Cannot receive ${qty} ${unitCode} of ${productName}: only ${outstandingQty.toString()} outstanding`;
-  return conflict('over_receipt', message, { [`lines.${index}.qty`]: message });
+  return conflictInField(`lines.${index}.qty`, 'over_receipt', message);
 }
 
 async function receive(context, receipt) {

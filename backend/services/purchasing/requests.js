@@ -1,9 +1,9 @@
-import { sql } from 'kysely';
 import { purchaseRequest } from '../../../domain/documents/purchaseRequest.js';
 import { id } from '../../../domain/fields.js';
-import { conflict } from '../../../domain/refusal.js';
+import { conflictInField } from '../../../domain/refusal.js';
 import { isAnyOf } from '../../db/sql.js';
 import { completeLines } from '../documents/lines.js';
+import { updateDocuments } from '../documents/rows.js';
 import { withNames } from '../records/names.js';
 import { fromCompany } from '../records/tables.js';
 
@@ -28,15 +28,6 @@ export const purchaseRequests = {
   },
 };
 
-async function moveRequests({ db, company }, requestIds, status, poId) {
-  await db
-    .updateTable('documents')
-    .set({ status, results: sql`results || ${JSON.stringify({ poId })}::jsonb`, version: sql`version + 1` })
-    .where('companyId', '=', company.id)
-    .where(isAnyOf('id', requestIds))
-    .execute();
-}
-
 async function checkApproved(context, requestIds) {
   const request = await fromCompany(context, 'documents')
     .select(['number', 'results'])
@@ -47,16 +38,17 @@ async function checkApproved(context, requestIds) {
   const { poNumber } = await withNames(context, request.results);
   const problem = poNumber ? `has already been ordered on ${poNumber}` : 'has not been approved';
   const message = `${request.number ?? 'A draft request'} ${problem}`;
-  throw conflict('request_not_approved', message, { requestIds: message });
+  throw conflictInField('requestIds', 'request_not_approved', message);
 }
 
 export async function orderRequests(context, order) {
   if (!order.requestIds.length) return;
   await checkApproved(context, order.requestIds);
-  await moveRequests(context, order.requestIds, 'ordered', order.id);
+  await updateDocuments(context, order.requestIds, { status: 'ordered', results: { poId: order.id } });
 }
 
 /** What a cancelled order was to bring is still needed, so its requests can be ordered again. */
 export async function releaseRequests(context, { status, requestIds }) {
-  if (status === 'confirmed' && requestIds.length) await moveRequests(context, requestIds, 'approved', null);
+  if (status === 'confirmed' && requestIds.length)
+    await updateDocuments(context, requestIds, { status: 'approved', results: { poId: null } });
 }

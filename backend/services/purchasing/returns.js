@@ -5,8 +5,8 @@ import { purchaseReturn } from '../../../domain/documents/purchaseReturn.js';
 import { id } from '../../../domain/fields.js';
 import { credit, debit } from '../../../domain/ledger/entry.js';
 import { unreturnedOf, valueReturnLines } from '../../../domain/purchasing/returning.js';
-import { conflict } from '../../../domain/refusal.js';
-import { searchable } from '../../../domain/search.js';
+import { conflict, conflictInField } from '../../../domain/refusal.js';
+import { hasWordsOf, searchable } from '../../../domain/search.js';
 import { fromBase } from '../../../domain/units.js';
 import { badLine, completeLines, ledgerLine } from '../documents/lines.js';
 import { documentOf, requireDocument } from '../documents/rows.js';
@@ -65,9 +65,9 @@ export async function returnableGoods(context, receiptId, q = '') {
       const { unitId, factor } = received.get(productId);
       return { id: productId, productId, unitId, qty: qtyText(fromBase(qtyBase, factor)) };
     });
-  const words = searchable(q).split(' ');
+  const hasWords = hasWordsOf(q);
   const items = (await withNames(context, goods)).filter(({ productName, productCode }) =>
-    words.every((word) => searchable(`${productName} ${productCode}`).includes(word)),
+    hasWords(searchable(`${productName} ${productCode}`)),
   );
   return {
     receiptId,
@@ -81,7 +81,7 @@ export async function returnableGoods(context, receiptId, q = '') {
 async function overReturn(context, document, { index, returnableQty }) {
   const { productName, unitCode, qty } = await withNames(context, { ...document.lines[index] });
   const message = `Cannot return ${qty} ${unitCode} of ${productName}: only ${returnableQty.toString()} left to return`;
-  return conflict('over_return', message, { [`lines.${index}.qty`]: message });
+  return conflictInField(`lines.${index}.qty`, 'over_return', message);
 }
 
 const reduceInvoice = (context, { supplierId, invoiceId }, amount) =>

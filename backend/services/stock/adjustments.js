@@ -1,5 +1,5 @@
 import { Decimal, isNegative } from '../../../domain/decimal.js';
-import { adjustment } from '../../../domain/documents/adjustment.js';
+import { adjustment, valueAtCost } from '../../../domain/documents/adjustment.js';
 import { choice, id } from '../../../domain/fields.js';
 import { against } from '../../../domain/ledger/entry.js';
 import { conflict } from '../../../domain/refusal.js';
@@ -10,8 +10,7 @@ async function postAdjustment(context, document) {
   const [outgoing, incoming] = [[], []];
   document.lines.forEach((line, index) => {
     const wanted = ledgerLine(document.warehouseId, line, index);
-    const value =
-      line.unitCost && Decimal(line.qty).times(line.unitCost).round(context.company.currencyDecimals);
+    const value = line.unitCost && valueAtCost(line, context.company.currencyDecimals);
     if (isNegative(line.qty)) outgoing.push({ ...wanted, qty: Decimal(line.qtyBase).abs() });
     else incoming.push({ ...wanted, value });
   });
