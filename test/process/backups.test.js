@@ -64,8 +64,8 @@ test('the server backs up once a day by itself, and keeps the last seven', async
 
 test('an older database is backed up before it is migrated, and a newer one is refused', async () => {
   await atRest(sql`
-    drop table stock_days; drop function add_to_stock_days cascade;
-    delete from kysely_migration where name like '%stock-days'`);
+    drop table low_stock_counts; drop function forget_low_stock cascade;
+    delete from kysely_migration where name like '%low-stock'`);
   await (await spawnServer(settings)).stop();
   assert.equal(backupsNamed('before-upgrade').length, 1);
 

@@ -4,7 +4,7 @@ import { OPEN_ORDER_STATUSES } from '../../../domain/documents/purchaseOrder.js'
 import { HOME_FIGURES } from '../../../domain/roles.js';
 import { countMachinesDown } from '../machines/status.js';
 import { fromCompany } from '../records/tables.js';
-import { countLowStock } from './lowStock.js';
+import { countLowStock } from './lowStockCount.js';
 
 const valueOf = async (query, aggregate) =>
   (await query.select(aggregate.as('value')).executeTakeFirst()).value;

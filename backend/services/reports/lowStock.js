@@ -10,7 +10,7 @@ const BANDS = { none: 'None', underHalf: '1–49%', overHalf: '50–100%' };
 
 // A product that is watched is low when its `qty` in all warehouses is at or below its level. A warehouse only
 // narrows the report to the products that have been `kept` there.
-const IS_WATCHED = sql`type = 'goods' and not archived and reorder_level is not null`;
+export const IS_WATCHED = sql`type = 'goods' and not archived and reorder_level is not null`;
 const isLow = (warehouseId) => sql`qty <= reorder_level and ${warehouseId ? sql`kept` : sql`true`}`;
 const heldColumns = (warehouseId) =>
   sql`coalesce(sum(qty), 0) as qty, bool_or(${inWarehouse(warehouseId)}) as kept`;
@@ -46,7 +46,7 @@ const rowOfProduct = (reading, warehouseId) => sql`
 
 const countOf = (bands) => Object.values(bands).reduce((total, count) => total + Number(count), 0);
 
-export const countLowStock = async (context) =>
+export const countAllLowStock = async (context) =>
   countOf(await countByBand(context, { upToSeq: context.company.lastMoveSeq }));
 
 export async function readLowStock(context, { warehouseId, ...paging }) {

@@ -4,26 +4,27 @@ import { readCursor, writeCursor } from '../../db/paging.js';
 import { companyKey, rowsOf } from '../../db/sql.js';
 
 const PRODUCTS_PER_STEP = 5000;
-const MOVES_PER_STEP = 40_000;
+const MOVES_PER_STEP = 20_000;
+
+/** How many products' moves can be read without holding others up. */
+export async function productsPerStep({ db, company }) {
+  const [{ count }] = await rowsOf(
+    db,
+    sql`select count(*) from products where company_id = ${companyKey(company)}`,
+  );
+  return Math.min(PRODUCTS_PER_STEP, Math.ceil((MOVES_PER_STEP * (count + 1)) / (company.lastMoveSeq + 1)));
+}
 
 /**
  * Where a reading stands: the moves that it counts, the row it goes on from, and how far one step may go. The totals
  * named in `carried` are costly, so they too travel in the cursor.
  */
-export async function readingAt({ db, company }, { cursor, limit }, carried = []) {
+export async function readingAt(context, { cursor, limit }, carried = []) {
   const [upToSeq, sortKey, place, ...figures] = cursor
     ? readCursor(cursor, ['bigint', 'text', 'text', ...carried.map(() => 'numeric')])
-    : [company.lastMoveSeq, '', ''];
+    : [context.company.lastMoveSeq, '', ''];
   const totals = cursor && Object.fromEntries(carried.map((name, index) => [name, figures[index]]));
-  const [{ count }] = await rowsOf(
-    db,
-    sql`select count(*) from products where company_id = ${companyKey(company)}`,
-  );
-  const stepSize = Math.min(
-    PRODUCTS_PER_STEP,
-    Math.ceil((MOVES_PER_STEP * (count + 1)) / (company.lastMoveSeq + 1)),
-  );
-  return { upToSeq, sortKey, place, totals, stepSize, limit };
+  return { upToSeq, sortKey, place, totals, stepSize: await productsPerStep(context), limit };
 }
 
 export const cursorAt = ({ upToSeq, totals }, [sortKey, place]) =>

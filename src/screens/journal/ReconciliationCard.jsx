@@ -10,6 +10,9 @@ import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useCompany';
 import { useRead } from '../../hooks/useRead';
 
+// Checking years of books takes longer than any other request may.
+const CHECK_TIMEOUT_MS = 300_000;
+
 const Check = ({ name, ok, expected, actual }) => (
   <Row align="flex-start">
     <Icon name={ok ? 'check' : 'alert-circle-outline'} tone={ok ? 'success' : 'danger'} size={18} />
@@ -33,7 +36,7 @@ export function ReconciliationCard() {
   const read = useRead('/reports/reconciliation', { latest: true });
   const [open, setOpen] = useState(false);
   const check = useMutation({
-    mutationFn: () => api.get('/reports/reconciliation'),
+    mutationFn: () => api.get('/reports/reconciliation', { timeout: CHECK_TIMEOUT_MS }),
     onSuccess: () => read.refetch(),
     onError: flashError,
   });
