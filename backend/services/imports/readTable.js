@@ -40,9 +40,9 @@ function sheetWithHeader(sheets, columns) {
  * file and lists its bad cells. A blank cell is null, and a column that the file lacks is left out.
  * docs/importing.md describes `columns`.
  */
-export function readTable(bytes, columns, { timeZone, mostRows = LIMITS.importRows } = {}) {
+export function readTable(bytes, columns, { timeZone, mostRows = LIMITS.importRows, warn = () => {} } = {}) {
   // One row past the limit is enough to refuse the file.
-  const sheets = sheetsIn(bytes, { columns, mostRows: HEADER_WITHIN + mostRows + 1 });
+  const sheets = sheetsIn(bytes, { columns, warn, mostRows: HEADER_WITHIN + mostRows + 1 });
   const { header, rows, pointIsUsual } = sheetWithHeader(sheets, columns);
   const body = rows.slice(header.index + 1);
   if (!body.length) throw invalid('The file has no rows under its header');

@@ -147,3 +147,13 @@ test('a request with no file, or with one past 10 MB, is refused', async () => {
   assert.equal((await company.refused(422, 'POST /imports/products')).message, 'The file is empty');
   await company.refused(413, 'POST /imports/products', Buffer.alloc(11 * 2 ** 20, 'a'));
 });
+
+test('a file whose code page had to be guessed comes with a warning', async () => {
+  const company = await Company.open(server);
+  const warningsFor = async (encoding) =>
+    (await company.post('/imports/products', Buffer.from('code,name,unit\nA,Crêpe,pc', encoding))).warnings;
+  assert.match((await warningsFor('latin1'))[0], /read as Windows-1252/);
+  assert.equal((await company.all('/products'))[0].name, 'Crêpe');
+  assert.deepEqual(await warningsFor('utf8'), []);
+  assert.deepEqual((await importInto(company, 'code,name,unit', 'B,Bun,pc')).warnings, []);
+});

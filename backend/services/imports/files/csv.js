@@ -8,15 +8,20 @@ import { MOST_COLUMNS, newAllowance } from './allowance.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_WITHIN_CHARACTERS = 64_000;
-const UNICODE = ['utf-8', 'utf-8-sig', 'utf-16', 'utf-16-le', 'utf-16-be'];
-const WINDOWS = ['cp1252', 'cp1250', 'cp1251', 'cp1253', 'cp1254', 'cp1255', 'cp1256', 'cp932', 'gb18030'];
+const UNICODE = ['ascii', 'utf-8', 'utf-8-sig', 'utf-16', 'utf-16-le', 'utf-16-be'];
+// Only one is Latin, since a few accents cannot tell those apart: Crêpe would be as likely Crępe.
+const WINDOWS = ['cp1252', 'cp1251', 'cp1253', 'cp1255', 'cp1256', 'cp932', 'gb18030'];
 
-function textOf(bytes) {
+function textOf(bytes, warn) {
   const { encoding } = chardet.detect(bytes, {
     includeEncodings: [...UNICODE, ...WINDOWS],
     maxBytes: bytes.length,
   });
   if (!encoding) throw invalid('This is not a CSV or XLSX file. Save it as one of those.');
+  if (!/^(ascii|utf)/i.test(encoding))
+    warn(
+      `This file is not UTF-8, so it was read as ${encoding}. If any letter looks wrong, save it as CSV UTF-8 or XLSX.`,
+    );
   return iconv.decode(bytes, encoding.replace(/-sig$/i, ''));
 }
 
@@ -60,8 +65,8 @@ function* brokenRows([header, ...rows], delimiter) {
 }
 
 /** A CSV file as one sheet, split at whichever delimiter reveals the header. */
-export function csvSheets(bytes, { columns, mostRows }) {
-  const text = textOf(bytes)
+export function csvSheets(bytes, { columns, mostRows, warn }) {
+  const text = textOf(bytes, warn)
     .replace(/\r\n?/g, '\n')
     // A hint for Excel, which does not show it as a row.
     .replace(/^sep=.\n/i, '');
