@@ -10,9 +10,15 @@ export function correctedTap(time, sentAt, now) {
   return isoOf(Math.min(Date.parse(time) + (gap < 0 || gap > TRANSIT ? gap : 0), now));
 }
 
-/** A new stop with its taps corrected. A time after `sentAt` cannot have been tapped, so such a stop was typed. */
+const isWholeMinute = (time) => Date.parse(time) % 60_000 === 0;
+
+/** No tap comes after `sentAt`, and two taps do not both fall on the minute to the millisecond. */
+const wasTyped = ({ start, end }, sentAt) =>
+  Date.parse(end ?? start) > Date.parse(sentAt) + TRANSIT || [start, end].every(isWholeMinute);
+
+/** A new stop with its taps corrected. */
 export function withCorrectedTaps({ sentAt, ...stop }, now) {
-  if (!sentAt || Date.parse(stop.end ?? stop.start) > Date.parse(sentAt) + TRANSIT) return stop;
+  if (!sentAt || wasTyped(stop, sentAt)) return stop;
   const corrected = (time) => time && correctedTap(time, sentAt, now);
   return { ...stop, start: corrected(stop.start), end: corrected(stop.end) };
 }

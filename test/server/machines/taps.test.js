@@ -100,3 +100,10 @@ test('"Running again" cuts a planned stop short, but does not stretch one that s
     /had already ended/,
   );
 });
+
+test('sentAt leaves a past stop that was typed to the minute where it is', async () => {
+  const plant = await Plant.open(server);
+  const typed = ['2025-05-01T08:00:00.000Z', '2025-05-01T09:30:00.000Z'];
+  const { start, end } = await plant.stop(...typed, sent());
+  assert.deepEqual([start, end], typed);
+});
