@@ -1,3 +1,4 @@
+import { checkDateIsOpen } from '../ledger/checks.js';
 import { takeNumber } from '../ledger/numbers.js';
 import { postMirror } from '../ledger/reversal.js';
 import { relink } from '../records/links.js';
@@ -9,6 +10,9 @@ import { stepColumns } from './steps.js';
  * it may refuse, undo what the document did outside the ledger, and give changes for the original.
  */
 export async function reverseDocument(context, type, original) {
+  // A change of time zone can put today before the original's date.
+  const notBefore = { date: original.date, event: `${original.number} was posted` };
+  checkDateIsOpen(context, { date: context.today, notBefore });
   const outcome = await type.actions?.reverse?.(context, original);
   const { details, results } = await findDocumentRow(context, original.id);
   const content = { ...details, ...results, ...outcome?.results, lines: original.lines, date: context.today };
