@@ -1,4 +1,4 @@
-import { id } from '../../domain/fields.js';
+import { id, text } from '../../domain/fields.js';
 import { adjustments } from '../services/stock/adjustments.js';
 import { listBalances } from '../services/stock/balances.js';
 import { listMoves } from '../services/stock/moves.js';
@@ -23,7 +23,7 @@ export const stockRoutes = [
     path: '/stock-moves',
     permission: 'read:stock-moves',
     summary: 'Stock moves, newest first; with productId, each has the balance after it',
-    query: listQuery({ ...PLACE, ...DATE_RANGE, sourceId: id }).omit({ q: true }),
+    query: listQuery({ ...PLACE, ...DATE_RANGE, sourceId: id, sourceType: text() }),
     handle: (context, { query }) => listMoves(context, query),
   },
 ];

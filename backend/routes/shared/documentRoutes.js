@@ -6,6 +6,7 @@ import { capitalized } from '../../../domain/words.js';
 import { act } from '../../services/documents/actions.js';
 import { createDraft, deleteDraft, updateDraft } from '../../services/documents/drafts.js';
 import { effectsOfDocument, previewOf } from '../../services/documents/effects.js';
+import { withReversalFilters } from '../../services/documents/filters.js';
 import { listDocuments } from '../../services/documents/list.js';
 import { present, requireDocument } from '../../services/documents/rows.js';
 import { recordRoutes } from './recordRoutes.js';
@@ -51,9 +52,10 @@ export function actionRoutes(type, action) {
 
 export function documentRoutes(type) {
   const shown = async (context, document) => present(context, type, await document);
+  const listed = withReversalFilters(type);
   return [
-    ...recordRoutes(type, documentQuery(type), {
-      list: (context, query) => listDocuments(context, type, query),
+    ...recordRoutes(type, documentQuery(listed), {
+      list: (context, query) => listDocuments(context, listed, query),
       create: (context, body) => shown(context, createDraft(context, type, body)),
       read: (context, id) => shown(context, requireDocument(context, type.entity, id)),
       update: (context, id, body) => shown(context, updateDraft(context, type, id, body)),

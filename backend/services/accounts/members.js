@@ -1,4 +1,5 @@
 import { memberSchema } from '../../../domain/company.js';
+import { id, queryFlag } from '../../../domain/fields.js';
 import { conflict, forbidden, invalidField } from '../../../domain/refusal.js';
 import { mayGiveRole } from '../../../domain/roles.js';
 import { fromCompany } from '../records/tables.js';
@@ -26,6 +27,8 @@ export const members = {
   schema: memberSchema,
   namedBy: 'email',
   searchedBy: ['role'],
+  filters: { userId: id, role: memberSchema.shape.role, active: queryFlag },
+  present: ({ company }, all) => all.map((member) => ({ ...member, companyId: company.id })),
   async prepare(context, member, { existing }) {
     await checkOwnerRules(context, existing, member);
     if (existing && existing.email !== member.email) {

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { amountText, Decimal, qtyText, unitCostText } from '../../../domain/decimal.js';
 import { filtered, pageOf, readCursor, writeCursor } from '../../db/paging.js';
 import { inSnapshot } from '../../db/sql.js';
+import { matchesWords } from '../masters/rows.js';
 import { fromCompany } from '../records/tables.js';
 
 const MOVES_SHOWN = 200;
@@ -13,11 +14,19 @@ const REMAINING_QTY = sql`(
       = (m.company_id, m.product_id, m.warehouse_id, (layer ->> 'date')::date, m.seq))), 0)
   from json_array_elements(m.layers) layer where m.kind = 'in')`.as('remainingQty');
 
-const movesWhere = (context, { productId, warehouseId, shelfId, sourceId, from, to, afterSeq, upToSeq }) =>
+const productsMatching = (context, q) =>
+  fromCompany(context, 'products').select('id').where(matchesWords('searchText', q));
+
+const movesWhere = (
+  context,
+  { q, productId, warehouseId, shelfId, sourceType, sourceId, from, to, afterSeq, upToSeq },
+) =>
   filtered(fromCompany(context, 'stockMoves as m'), [
     ['m.productId', '=', productId],
+    ['m.productId', 'in', q && productsMatching(context, q)],
     ['m.warehouseId', '=', warehouseId],
     ['m.shelfId', '=', shelfId],
+    ['m.sourceType', '=', sourceType],
     ['m.sourceId', '=', sourceId],
     ['m.date', '>=', from],
     ['m.date', '<=', to],
@@ -81,7 +90,7 @@ async function historyOfProduct(context, query) {
 
 /** Moves, newest first. Those of one product also carry the balance after each. */
 export const listMoves = (context, query) =>
-  query.productId && !query.shelfId && !query.sourceId
+  query.productId && !query.shelfId && !query.sourceType && !query.sourceId
     ? historyOfProduct(context, query)
     : pageOfMoves(context, query);
 
