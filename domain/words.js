@@ -15,3 +15,8 @@ export function listed(names, most = 10) {
 
 /** A status or a key as words: `in_transit` reads "in transit". */
 export const spelled = (key) => key.replace(/[_-]/g, ' ');
+
+/** Parts of a subtitle, less the missing ones. */
+export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
+
+export const statusLabel = (status) => capitalized(spelled(status));

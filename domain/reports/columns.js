@@ -1,5 +1,5 @@
 // A column is `{key, label, kind?, unit?}`. Its kind says how it is shown, and `unit` names the field with its unit.
-import { capitalized, spelled } from '../words.js';
+import { statusLabel } from '../words.js';
 
 const FIGURES = ['count', 'qty', 'money', 'price', 'percent', 'hours'];
 
@@ -8,7 +8,7 @@ export const isFigure = ({ kind }) => FIGURES.includes(kind);
 /** A value as people read it. `format` comes from `formatsFor`. */
 export function valueText(kind, value, format, unit) {
   if (value == null) return isFigure({ kind }) ? format.qty(value) : '';
-  if (kind === 'status') return capitalized(spelled(value));
+  if (kind === 'status') return statusLabel(value);
   if (kind === 'percent') return `${format.qty(String(value))}%`;
   return kind ? format[kind](String(value), unit) : String(value);
 }

@@ -1,13 +1,12 @@
 // Keeps every master list whole on the phone, seen or not, fetching only the parts that have changed.
-import { LIMITS } from '../../domain/limits';
 import { MASTER_LISTS, partOf } from '../../domain/masters/lists';
-import { rowsByPage } from '../../domain/pages';
 import { searchTextOf } from '../../domain/savedLists';
 import { naturalKey } from '../../domain/shelves';
 import { isOnline } from '../stores/connection';
 import { currentScope } from '../stores/session';
 import { KEPT_LONGEST, readCache, writeCache } from './cache';
 import { api } from './client';
+import { readEveryPage } from './everyPage';
 import { queryClient } from './queries';
 
 // Stamps miss what a record borrows: names, such as a product's category, and the status of these short lists.
@@ -49,12 +48,9 @@ export async function savedMasterList(scope, entity) {
 }
 
 async function fetchParts(scope, entity, parts) {
-  const params = { parts: parts.join(''), limit: LIMITS.pageSize };
-  const pageAt = (cursor) => api.get(`/${entity}`, { scope, params: { ...params, cursor } });
-  const records = [];
-  for await (const page of rowsByPage(await pageAt(), pageAt))
-    records.push(...page.map((record) => ({ ...record, searchText: searchTextOf(record) })));
-  return records;
+  const rowOf = (record) => ({ ...record, searchText: searchTextOf(record) });
+  const { rows } = await readEveryPage(`/${entity}`, { scope, params: { parts: parts.join('') }, rowOf });
+  return rows;
 }
 
 const sorted = (records) =>

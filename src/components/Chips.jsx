@@ -1,8 +1,8 @@
 import { ScrollView } from 'react-native';
 import { themedStyles } from '../theme/styles';
 import { RADIUS, SPACE } from '../theme/tokens';
-import { Tappable } from './Card';
 import { Row } from './Layout';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 function Options({ options, value, onChange, style }) {

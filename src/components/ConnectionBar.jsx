@@ -1,30 +1,18 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { formatDistanceToNow } from 'date-fns/formatDistanceToNow';
-import { useEffect, useReducer } from 'react';
+import { dotted } from '../../domain/words';
+import { useAge } from '../hooks/useAge';
 import { useHasLasted } from '../hooks/useHasLasted';
 import { useUnsentWork } from '../hooks/useUnsentWork';
 import { useOnline } from '../stores/connection';
 import { useColors } from '../theme/styles';
 import { SPACE } from '../theme/tokens';
-import { Tappable } from './Card';
 import { Icon } from './Icon';
 import { Row } from './Layout';
-import { dotted } from './list/RecordCard';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 // With good signal a write is gone at once, and a bar that came and went would move the page under the thumb.
 const UNSENT_AFTER_MS = 5000;
-const AGE_TICK_MS = 60_000;
-
-/** Such as "5 minutes ago", kept up to date. */
-export function useAge(since) {
-  const [, tick] = useReducer((count) => count + 1, 0);
-  useEffect(() => {
-    const timer = since && setInterval(tick, AGE_TICK_MS);
-    return () => clearInterval(timer);
-  }, [since]);
-  return since && formatDistanceToNow(since, { addSuffix: true });
-}
 
 /** Says that the server is out of reach and how old the data on screen is, and leads to any unsent work. */
 export function ConnectionBar({ staleSince }) {

@@ -1,6 +1,6 @@
-import { Tappable } from './Card';
 import { Icon } from './Icon';
 import { Row, Stack } from './Layout';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 /** Rows of `[label, value, onPress?]`. A row with no value is left out. */

@@ -1,7 +1,8 @@
 import { DrawerActions, useNavigation } from '@react-navigation/native';
 import { createContext, use } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { MOST_TEXT_SCALE, SPACE, TARGET, WIDE_SCREEN } from '../theme/tokens';
+import { View } from 'react-native';
+import { useIsWide } from '../hooks/useIsWide';
+import { MOST_TEXT_SCALE, SPACE, TARGET } from '../theme/tokens';
 import { IconButton } from './Button';
 import { Row, Stack } from './Layout';
 import { Text } from './Text';
@@ -10,8 +11,6 @@ const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: MOST_TEXT_SCALE.oneL
 
 /** True inside a screen that the menu opens. */
 export const InMenu = createContext(false);
-
-export const useIsWide = () => useWindowDimensions().width >= WIDE_SCREEN;
 
 function WayOut({ tone }) {
   const navigation = useNavigation();

@@ -1,8 +1,8 @@
 import { useColors } from '../theme/styles';
 import { RADIUS, SPACE, TARGET } from '../theme/tokens';
-import { Tappable } from './Card';
 import { Icon } from './Icon';
 import { Row } from './Layout';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 /** An icon and a title that lead somewhere. `trailing` names an icon for the far end. */

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { capitalized, spelled } from '../../domain/words';
+import { statusLabel } from '../../domain/words';
 import { useColors } from '../theme/styles';
 import { RADIUS, SPACE } from '../theme/tokens';
 import { Text } from './Text';
@@ -13,8 +13,6 @@ const STATUSES = {
 
 const toneOf = (status) =>
   Object.keys(STATUSES).find((tone) => STATUSES[tone].split(' ').includes(status)) ?? 'muted';
-
-export const statusLabel = (status) => capitalized(spelled(status));
 
 export function StatusPill({ status, tone = toneOf(status) }) {
   const pill = { borderRadius: RADIUS.round, paddingHorizontal: SPACE.m, paddingVertical: SPACE.xs };

@@ -3,8 +3,9 @@ import { DefaultTheme, getFocusedRouteNameFromRoute, NavigationContainer } from 
 import { createStackNavigator } from '@react-navigation/stack';
 import { useState } from 'react';
 import { useTheme } from 'react-native-paper';
-import { InMenu, useIsWide } from '../components/Header';
+import { InMenu } from '../components/Header';
 import { useRole } from '../hooks/useCompany';
+import { useIsWide } from '../hooks/useIsWide';
 import { CreateCompanyScreen } from '../screens/account/CreateCompanyScreen';
 import { SignInScreen } from '../screens/account/SignInScreen';
 import { scopeOf, useSession } from '../stores/session';

@@ -4,8 +4,8 @@ import { parse } from 'date-fns/parse';
 import { useState } from 'react';
 import { Platform } from 'react-native';
 import { Button } from '../components/Button';
-import { Tappable } from '../components/Card';
 import { Sheet } from '../components/Sheet';
+import { Tappable } from '../components/Tappable';
 import { Text } from '../components/Text';
 
 const PATTERNS = { date: 'yyyy-MM-dd', time: 'HH:mm' };

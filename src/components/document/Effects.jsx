@@ -1,8 +1,8 @@
 import { isNegative } from '../../../domain/decimal';
+import { dotted } from '../../../domain/words';
 import { useFormat } from '../../hooks/useCompany';
 import { Stack } from '../Layout';
 import { ListRow } from '../list/ListRow';
-import { dotted } from '../list/RecordCard';
 import { ShowMore, useShownCount } from '../list/ShowMore';
 import { Text } from '../Text';
 import { EntryTable } from './EntryTable';

@@ -6,8 +6,8 @@ import { DateInput } from '../../platform/DateInput';
 import { REGULAR } from '../../theme/fonts';
 import { themedStyles } from '../../theme/styles';
 import { RADIUS, SPACE, TARGET } from '../../theme/tokens';
-import { Tappable } from '../Card';
 import { Icon } from '../Icon';
+import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 
 const HEIGHT = TARGET + SPACE.xs;

@@ -1,10 +1,10 @@
 import { Switch } from 'react-native-paper';
 import { TARGET } from '../../theme/tokens';
 import { IconButton } from '../Button';
-import { Tappable } from '../Card';
 import { Segments } from '../Chips';
 import { Row, Stack } from '../Layout';
 import { Select } from '../Select';
+import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 import { DateBox, Input, NumberInput } from './Box';
 import { useField } from './scope';

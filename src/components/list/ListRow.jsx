@@ -1,6 +1,6 @@
 import { useColors } from '../../theme/styles';
 import { SPACE } from '../../theme/tokens';
-import { Tappable } from '../Card';
+import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 import { Summary } from './RecordCard';
 

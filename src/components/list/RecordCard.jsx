@@ -12,9 +12,6 @@ const Minor = ({ children, ...props }) =>
     </Text>
   ) : null;
 
-/** Parts of a subtitle, less the missing ones. */
-export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
-
 /** A title over a subtitle on the left; a status, or a figure over a note, on the right. */
 export const Summary = ({ title, subtitle, status, figure, figureTone, note }) => (
   <Row align="flex-start" gap="m">

@@ -1,20 +1,19 @@
 import { useMutation } from '@tanstack/react-query';
 import { ENTITIES } from '../../../domain/references';
-import { plural } from '../../../domain/words';
+import { dotted, plural } from '../../../domain/words';
 import { newId } from '../../api/ids';
 import { saveRecord } from '../../api/records';
+import { useAge } from '../../hooks/useAge';
 import { useCan, useFormat } from '../../hooks/useCompany';
 import { usePages } from '../../hooks/useRead';
 import { useSearch } from '../../hooks/useSearch';
 import { OnlineButton } from '../Button';
-import { useAge } from '../ConnectionBar';
 import { Notice } from '../Notice';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
 import { ListRow } from './ListRow';
 import { ListTools, NOTHING_FOUND } from './ListTools';
 import { PagedList } from './PagedList';
-import { dotted } from './RecordCard';
 import { SearchBox } from './SearchBox';
 
 function usualSummary(record, format, entity) {

@@ -1,10 +1,10 @@
 import { cellText, hasMoney } from '../../../domain/reports/columns';
+import { dotted } from '../../../domain/words';
 import { useCompany, useFormat } from '../../hooks/useCompany';
 import { themedStyles } from '../../theme/styles';
 import { RADIUS, SPACE } from '../../theme/tokens';
-import { Tappable } from '../Card';
 import { Row, Stack } from '../Layout';
-import { dotted } from '../list/RecordCard';
+import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 
 /** What a row's padding and borders take from the table's width. */

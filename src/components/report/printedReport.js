@@ -1,9 +1,7 @@
-import { LIMITS } from '../../../domain/limits';
-import { rowsByPage } from '../../../domain/pages';
 import { ENTITIES, REFERENCES } from '../../../domain/references';
 import { cellText, hasMoney, isFigure, totalFacts } from '../../../domain/reports/columns';
 import { capitalized } from '../../../domain/words';
-import { api } from '../../api/client';
+import { readEveryPage } from '../../api/everyPage';
 import { printedChart } from '../charts/printedChart';
 import { printedFacts, printedTable } from '../export/printedPage';
 import { DATE_LABELS } from './DateFilter';
@@ -21,12 +19,8 @@ const filterFacts = (filters, format) =>
 export async function printedReport(report, filters, { currency }, format) {
   const { name, title, charts } = report;
   const columns = report.columns.filter(({ offTable, onPaper }) => onPaper || !offTable);
-  const pageAt = (cursor) =>
-    api.get(`/reports/${name}`, { params: { ...filters, cursor, limit: LIMITS.pageSize } });
-  const first = await pageAt();
-  const rows = [];
-  for await (const page of rowsByPage(first, pageAt))
-    rows.push(...page.map((row) => columns.map((column) => cellText(column, row, format))));
+  const rowOf = (row) => columns.map((column) => cellText(column, row, format));
+  const { first, rows } = await readEveryPage(`/reports/${name}`, { params: filters, rowOf });
   const totals = columns
     .slice(1)
     .map((column) => (column.key in first.totals ? cellText(column, first.totals, format) : ''));

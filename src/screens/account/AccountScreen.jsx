@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { capitalized } from '../../../domain/words';
+import { capitalized, dotted } from '../../../domain/words';
 import { signOut } from '../../api/account';
 import { refreshProfile } from '../../api/client';
 import { renewTokens } from '../../api/tokens';
@@ -8,7 +8,6 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Stack } from '../../components/Layout';
 import { ListRow } from '../../components/list/ListRow';
-import { dotted } from '../../components/list/RecordCard';
 import { Screen } from '../../components/Screen';
 import { useLeaving } from '../../hooks/useLeaving';
 import { useSession } from '../../stores/session';

@@ -3,8 +3,8 @@ import { periodsUpTo } from '../../../domain/reports/periods';
 import { capitalized, plural } from '../../../domain/words';
 import { DateFilter, Filter } from '../../components/report/DateFilter';
 import { Select } from '../../components/Select';
+import { useAccounts } from '../../hooks/useAccounts';
 import { useToday } from '../../hooks/useCompany';
-import { useRead } from '../../hooks/useRead';
 
 const SOURCES = [
   'adjustments',
@@ -18,10 +18,7 @@ const SOURCES = [
 ].map((entity) => ({ value: entity, label: capitalized(plural(ENTITIES[entity].noun)) }));
 
 export function JournalFilters({ filters, onChange }) {
-  const accounts = (useRead('/accounts').data?.items ?? []).map(({ code, name }) => ({
-    value: code,
-    label: `${code} ${name}`,
-  }));
+  const accounts = useAccounts();
   const choice = (field, select) => (
     <Filter>
       <Select

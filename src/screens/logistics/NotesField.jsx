@@ -1,9 +1,10 @@
 import { useState } from 'react';
+import { dotted } from '../../../domain/words';
 import { Button, IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { useField } from '../../components/form/scope';
 import { Row, Stack } from '../../components/Layout';
-import { dotted, Summary } from '../../components/list/RecordCard';
+import { Summary } from '../../components/list/RecordCard';
 import { RecordPicker } from '../../components/list/RecordPicker';
 import { Text } from '../../components/Text';
 

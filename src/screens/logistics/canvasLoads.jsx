@@ -1,5 +1,6 @@
 import { canvasLoad } from '../../../domain/documents/canvasLoad';
 import { typedDecimal } from '../../../domain/fields';
+import { dotted } from '../../../domain/words';
 import { Card } from '../../components/Card';
 import { DateField } from '../../components/form/Fields';
 import { FillPrices } from '../../components/form/FillPrices';
@@ -12,7 +13,6 @@ import {
   ShelfField,
 } from '../../components/form/LineFields';
 import { ReferenceField, WarehouseField } from '../../components/form/ReferenceField';
-import { dotted } from '../../components/list/RecordCard';
 import { blankSettlement, SettlementFields } from './SettlementFields';
 
 const outcomeOf = ({ soldBase, returnedBase, productUnit }, format) =>

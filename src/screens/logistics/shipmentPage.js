@@ -1,8 +1,7 @@
 import { indexBy } from '../../../domain/collections';
-import { rowsByPage } from '../../../domain/pages';
-import { api } from '../../api/client';
+import { dotted } from '../../../domain/words';
+import { readEveryPage } from '../../api/everyPage';
 import { printedSignatures, printedTable } from '../../components/export/printedPage';
-import { dotted } from '../../components/list/RecordCard';
 
 const COLUMNS = [{ label: 'Code' }, { label: 'Product' }, { label: 'Quantity', figure: true }];
 
@@ -17,9 +16,7 @@ export function shipmentFacts({ status, driverLabel, departAt, arriveAt, weightK
 }
 
 async function notesWithLines({ id: shipmentId, deliveryNoteIds }) {
-  const readPage = (cursor) => api.get('/delivery-notes', { params: { shipmentId, cursor } });
-  const notes = [];
-  for await (const page of rowsByPage(await readPage(), readPage)) notes.push(...page);
+  const { rows: notes } = await readEveryPage('/delivery-notes', { params: { shipmentId } });
   const byId = indexBy(notes);
   return deliveryNoteIds.flatMap((id) => byId.get(id) ?? []);
 }

@@ -1,12 +1,11 @@
 import { shipment as shipmentType } from '../../../domain/documents/shipment';
-import { counted } from '../../../domain/words';
+import { counted, dotted } from '../../../domain/words';
 import { Card } from '../../components/Card';
 import { PdfButton } from '../../components/export/ShareButtons';
 import { TextField } from '../../components/form/Fields';
 import { InstantField } from '../../components/form/InstantField';
 import { ReferenceField } from '../../components/form/ReferenceField';
 import { ListRow } from '../../components/list/ListRow';
-import { dotted } from '../../components/list/RecordCard';
 import { ShownRows } from '../../components/list/ShowMore';
 import { Notice } from '../../components/Notice';
 import { useFormat } from '../../hooks/useCompany';

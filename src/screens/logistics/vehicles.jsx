@@ -1,8 +1,8 @@
 import { VEHICLE_STATUSES, vehicleSchema } from '../../../domain/masters/vehicle';
+import { statusLabel } from '../../../domain/words';
 import { Card } from '../../components/Card';
 import { NumberField, SegmentsField, TextField } from '../../components/form/Fields';
 import { Notice } from '../../components/Notice';
-import { statusLabel } from '../../components/StatusPill';
 import { statusChips } from '../shared/describe';
 
 const SET_BY_HAND = ['available', 'maintenance'].map((value) => ({ value, label: statusLabel(value) }));

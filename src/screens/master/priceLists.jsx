@@ -1,11 +1,10 @@
 import { typedDecimal } from '../../../domain/fields';
 import { priceListSchema } from '../../../domain/masters/priceList';
-import { counted } from '../../../domain/words';
+import { counted, dotted } from '../../../domain/words';
 import { Card } from '../../components/Card';
 import { DateField, TextField } from '../../components/form/Fields';
 import { LineEditor, productLine } from '../../components/form/LineEditor';
 import { ADD_ANY_PRODUCT, PriceField, UnitField } from '../../components/form/LineFields';
-import { dotted } from '../../components/list/RecordCard';
 import { useToday } from '../../hooks/useCompany';
 
 const priceSummary = (item, format) => ({

@@ -1,12 +1,12 @@
 import { typedDecimal } from '../../../domain/fields';
 import { productsImport } from '../../../domain/imports/products';
 import { productSchema } from '../../../domain/masters/catalog';
+import { dotted } from '../../../domain/words';
 import { Card } from '../../components/Card';
 import { NumberField, SegmentsField, SwitchField, TextField } from '../../components/form/Fields';
 import { LineEditor } from '../../components/form/LineEditor';
 import { ReferenceField } from '../../components/form/ReferenceField';
 import { useValue } from '../../components/form/scope';
-import { dotted } from '../../components/list/RecordCard';
 import { importAction } from './import/importAction';
 
 const TYPES = [

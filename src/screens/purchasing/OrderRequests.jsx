@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Button, IconButton } from '../../components/Button';
 import { Labelled } from '../../components/form/Fields';
 import { useField, useSetValues, useValue } from '../../components/form/scope';
-import { useFilledFrom } from '../../components/form/useFilledFrom';
+import { useFilledFrom } from '../../hooks/useFilledFrom';
 import { Row } from '../../components/Layout';
 import { RecordPicker } from '../../components/list/RecordPicker';
 import { Waiting } from '../../components/States';

@@ -8,7 +8,8 @@ import { DateField, Labelled, NumberField, TextField } from '../../components/fo
 import { LineEditor } from '../../components/form/LineEditor';
 import { ReferenceField } from '../../components/form/ReferenceField';
 import { useField, useSetValues, useValue } from '../../components/form/scope';
-import { useFilledFrom } from '../../components/form/useFilledFrom';
+import { useAccounts } from '../../hooks/useAccounts';
+import { useFilledFrom } from '../../hooks/useFilledFrom';
 import { Stack } from '../../components/Layout';
 import { ListRow } from '../../components/list/ListRow';
 import { RecordCard } from '../../components/list/RecordCard';
@@ -24,12 +25,9 @@ const NEW_ACCOUNT = { value: ' new', label: 'Another cash or bank account' };
 function AccountField() {
   const { value, onChange, error } = useField('accountCode');
   const [isAdding, setAdding] = useState(false);
-  const accounts = (useRead('/accounts').data?.items ?? []).filter(({ key }) => !key || key === 'cash');
-  const chosen = accounts.find(({ key, code }) => (value ? code === value : key === 'cash'));
-  const isNew = isAdding || Boolean(value && !chosen);
-  const banks = accounts
-    .filter(({ key }) => !key)
-    .map(({ code, name }) => ({ value: code, label: `${code} ${name}` }));
+  const accounts = useAccounts().filter(({ key }) => !key || key === 'cash');
+  const isNew = isAdding || Boolean(value && !accounts.some((account) => account.value === value));
+  const banks = accounts.filter(({ key }) => !key);
 
   function choose(code) {
     setAdding(code === NEW_ACCOUNT.value);

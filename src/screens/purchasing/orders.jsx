@@ -1,6 +1,7 @@
 import { isPositive } from '../../../domain/decimal';
 import { OPEN_ORDER_STATUSES, orderTotal, purchaseOrder } from '../../../domain/documents/purchaseOrder';
 import { typedDecimal } from '../../../domain/fields';
+import { dotted } from '../../../domain/words';
 import { Card } from '../../components/Card';
 import { DateField, NumberField, TextField } from '../../components/form/Fields';
 import { FillPrices } from '../../components/form/FillPrices';
@@ -8,7 +9,7 @@ import { LineEditor } from '../../components/form/LineEditor';
 import { ADD_ANY_PRODUCT, PriceField, productSummary, QuantityField } from '../../components/form/LineFields';
 import { ReferenceField, WarehouseField } from '../../components/form/ReferenceField';
 import { useValue } from '../../components/form/scope';
-import { dotted, RecordCard } from '../../components/list/RecordCard';
+import { RecordCard } from '../../components/list/RecordCard';
 import { useCompany, useFormat } from '../../hooks/useCompany';
 import { statusChips } from '../shared/describe';
 import { OrderRequests } from './OrderRequests';

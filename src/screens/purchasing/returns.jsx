@@ -1,12 +1,12 @@
 import { purchaseReturn } from '../../../domain/documents/purchaseReturn';
+import { dotted } from '../../../domain/words';
 import { Card } from '../../components/Card';
 import { DateField, TextField } from '../../components/form/Fields';
 import { LineEditor } from '../../components/form/LineEditor';
 import { productSummary, QuantityField, ShelfField } from '../../components/form/LineFields';
 import { ReferenceField } from '../../components/form/ReferenceField';
 import { useValue } from '../../components/form/scope';
-import { useFilledFrom } from '../../components/form/useFilledFrom';
-import { dotted } from '../../components/list/RecordCard';
+import { useFilledFrom } from '../../hooks/useFilledFrom';
 import { Waiting } from '../../components/States';
 import { useFormat } from '../../hooks/useCompany';
 import { goodsReceipts, returnablePath } from '../stock/receipts';

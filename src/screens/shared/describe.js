@@ -1,8 +1,7 @@
 // Turns an entity's description into its screens. docs/architecture.md lists what a description may hold.
 import { ENTITIES } from '../../../domain/references';
-import { capitalized } from '../../../domain/words';
+import { capitalized, statusLabel } from '../../../domain/words';
 import { shownStatus } from '../../components/document/DocumentBody';
-import { statusLabel } from '../../components/StatusPill';
 import { DocumentForm } from './DocumentForm';
 import { DocumentScreen } from './DocumentScreen';
 import { MasterForm } from './MasterForm';

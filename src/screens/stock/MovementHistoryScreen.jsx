@@ -1,6 +1,7 @@
+import { dotted } from '../../../domain/words';
 import { moveFigures } from '../../components/document/Effects';
 import { PagedList } from '../../components/list/PagedList';
-import { dotted, RecordCard } from '../../components/list/RecordCard';
+import { RecordCard } from '../../components/list/RecordCard';
 import { Screen } from '../../components/Screen';
 import { useFormat } from '../../hooks/useCompany';
 import { useOpener } from '../../hooks/useOpener';

@@ -1,6 +1,7 @@
+import { dotted } from '../../../domain/words';
 import { ListTools, NOTHING_FOUND } from '../../components/list/ListTools';
 import { PagedList } from '../../components/list/PagedList';
-import { dotted, RecordCard } from '../../components/list/RecordCard';
+import { RecordCard } from '../../components/list/RecordCard';
 import { SearchBox } from '../../components/list/SearchBox';
 import { Screen } from '../../components/Screen';
 import { Select } from '../../components/Select';

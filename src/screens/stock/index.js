@@ -1,6 +1,6 @@
 import { documentScreens } from '../shared/describe';
 import { adjustments } from './adjustments';
-import { stockCountScreens } from './counts/stockCounts';
+import { stockCountScreens } from './counts';
 import { MovementHistoryScreen } from './MovementHistoryScreen';
 import { goodsReceipts } from './receipts';
 import { StockByWarehouseScreen } from './StockByWarehouseScreen';

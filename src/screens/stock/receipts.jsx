@@ -1,14 +1,14 @@
 import { isPositive } from '../../../domain/decimal';
 import { goodsReceipt } from '../../../domain/documents/goodsReceipt';
 import { OPEN_ORDER_STATUSES } from '../../../domain/documents/purchaseOrder';
+import { dotted } from '../../../domain/words';
 import { Card } from '../../components/Card';
 import { DateField, TextField } from '../../components/form/Fields';
 import { LineEditor } from '../../components/form/LineEditor';
 import { PriceField, productSummary, QuantityField, ShelfField } from '../../components/form/LineFields';
 import { ReferenceField } from '../../components/form/ReferenceField';
 import { useValue } from '../../components/form/scope';
-import { useFilledFrom } from '../../components/form/useFilledFrom';
-import { dotted } from '../../components/list/RecordCard';
+import { useFilledFrom } from '../../hooks/useFilledFrom';
 import { Waiting } from '../../components/States';
 import { useCan, useFormat } from '../../hooks/useCompany';
 import { useRead } from '../../hooks/useRead';

@@ -1,10 +1,10 @@
 import { isShelfMove, transfer } from '../../../domain/documents/transfer';
+import { dotted } from '../../../domain/words';
 import { Card } from '../../components/Card';
 import { DateField, TextField } from '../../components/form/Fields';
 import { LineEditor } from '../../components/form/LineEditor';
 import { ADD_GOODS, productSummary, QuantityField, ShelfField } from '../../components/form/LineFields';
 import { WarehouseField } from '../../components/form/ReferenceField';
-import { dotted } from '../../components/list/RecordCard';
 
 const lineSummary = (line, format) => ({
   ...productSummary(line, format),

@@ -1,8 +1,7 @@
-import { capitalized } from '../../../../domain/words';
+import { capitalized, dotted } from '../../../../domain/words';
 import { Card } from '../../../components/Card';
 import { CsvButton } from '../../../components/export/ShareButtons';
 import { Facts } from '../../../components/Facts';
-import { dotted } from '../../../components/list/RecordCard';
 import { Text } from '../../../components/Text';
 
 /** What a kind's file should hold. */

@@ -1,8 +1,7 @@
 import { LIMITS } from '../../../../domain/limits';
-import { counted } from '../../../../domain/words';
+import { counted, dotted } from '../../../../domain/words';
 import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/list/ListRow';
-import { dotted } from '../../../components/list/RecordCard';
 import { ShownRows } from '../../../components/list/ShowMore';
 import { Waiting } from '../../../components/States';
 import { Text } from '../../../components/Text';

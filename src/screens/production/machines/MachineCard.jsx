@@ -1,29 +1,24 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect, useReducer } from 'react';
 import { timerText, timesText } from '../../../../domain/machines/wording';
 import { capitalized, listed } from '../../../../domain/words';
 import { serverNow } from '../../../api/serverClock';
 import { Button } from '../../../components/Button';
-import { Card, Tappable } from '../../../components/Card';
+import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Row, Stack } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { StatusPill } from '../../../components/StatusPill';
+import { Tappable } from '../../../components/Tappable';
 import { Text } from '../../../components/Text';
 import { useFormat } from '../../../hooks/useCompany';
+import { useRedrawEvery } from '../../../hooks/useRedrawEvery';
 import { removeItems } from '../../../stores/outbox';
 import { useColors } from '../../../theme/styles';
 import { RADIUS, SPACE } from '../../../theme/tokens';
 import { KIND_TONES } from './stopSummary';
 
 function Timer({ since, tone, clock }) {
-  const [, tick] = useReducer((count) => count + 1, 0);
-  const isFocused = useIsFocused();
-  useEffect(() => {
-    if (!isFocused) return;
-    const timer = setInterval(tick, 1000);
-    return () => clearInterval(timer);
-  }, [isFocused]);
+  useRedrawEvery(useIsFocused() && 1000);
   return (
     <Text size={20} bold figure tone={tone} role="timer">
       {timerText(clock() - Date.parse(since))}

@@ -1,10 +1,10 @@
 import { changesIn } from '../../../../domain/machines/wording';
-import { capitalized } from '../../../../domain/words';
+import { capitalized, dotted } from '../../../../domain/words';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Facts } from '../../../components/Facts';
 import { Stack } from '../../../components/Layout';
-import { dotted, Summary } from '../../../components/list/RecordCard';
+import { Summary } from '../../../components/list/RecordCard';
 import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';

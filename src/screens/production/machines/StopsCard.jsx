@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { dotted } from '../../../../domain/words';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/list/ListRow';
-import { dotted } from '../../../components/list/RecordCard';
 import { ShownRows } from '../../../components/list/ShowMore';
 import { Waiting } from '../../../components/States';
 import { Text } from '../../../components/Text';

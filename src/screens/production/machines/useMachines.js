@@ -4,7 +4,7 @@ import { afterTaps } from '../../../../domain/machines/board';
 import { serverNow } from '../../../api/serverClock';
 import { usePages } from '../../../hooks/useRead';
 import { useOutbox } from '../../../stores/outbox';
-import { isTap } from './taps';
+import { isTap } from '../../../api/stopTaps';
 
 /** Other phones log stops too. */
 export const LIVE = { refetchInterval: 20_000 };

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { flashDone, flashError } from '../../../components/Flashes';
 import { useCan } from '../../../hooks/useCompany';
 import { ReasonSheet } from './ReasonSheet';
-import { tapRunningAgain, tapStopped } from './taps';
+import { tapRunningAgain, tapStopped } from '../../../api/stopTaps';
 
 /** Gives `buttonFor(machine)`, the props of its one button if it has one, and the `sheet` that asks for a reason. */
 export function useStopButton() {

@@ -4,10 +4,10 @@ import { useCallback, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 import { seesFigures } from '../../../../domain/counts/stockCount';
+import { dotted } from '../../../../domain/words';
 import { BarcodeScanner } from '../../../components/BarcodeScanner';
 import { Button } from '../../../components/Button';
 import { Row } from '../../../components/Layout';
-import { dotted } from '../../../components/list/RecordCard';
 import { Screen } from '../../../components/Screen';
 import { useFormat, useRole } from '../../../hooks/useCompany';
 import { CountingNotices } from './CountingNotices';
@@ -15,13 +15,13 @@ import { CountingSheets } from './CountingSheets';
 import { NearbyLines } from './NearbyLines';
 import { progressText } from './Progress';
 import { TopLine } from './TopLine';
-import { useNews } from './useCount';
+import { useCounterState } from './useCount';
 
 // In a browser a button takes the focus, which would close the number pad at every line.
 const keepFocus = (event) => event.preventDefault();
 
 function Overall({ counter }) {
-  useNews(counter);
+  useCounterState(counter);
   const { unsentCount } = counter.copy;
   return dotted(progressText(counter.list.tally, useFormat()), unsentCount && `${unsentCount} unsent`);
 }

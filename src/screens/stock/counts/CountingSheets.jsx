@@ -13,7 +13,7 @@ import { LineSheet } from './LineSheet';
 import { LinesSheet, ShelvesSheet } from './LinesSheet';
 import { ImportSheet, PaperTimeSheet } from './PaperSheets';
 import { countSheetPage } from './printouts';
-import { useNews } from './useCount';
+import { useCounterState } from './useCount';
 
 function MoreSheet({ count, counter, onSwitch, onClose }) {
   const format = useFormat();
@@ -73,6 +73,6 @@ const SHEETS = {
 /** The one sheet that is open over the counting screen. `sheet` is its `name` and any props of its own. */
 export function CountingSheets({ sheet: { name, ...own }, ...props }) {
   const Chosen = SHEETS[name];
-  const line = props.counter.list.line(useNews(props.counter).key);
+  const line = props.counter.list.line(useCounterState(props.counter).key);
   return <Chosen {...props} {...own} line={line} onClose={() => props.onSwitch(null)} />;
 }

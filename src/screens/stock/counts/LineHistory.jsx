@@ -1,7 +1,7 @@
+import { dotted } from '../../../../domain/words';
 import { Button } from '../../../components/Button';
 import { Stack } from '../../../components/Layout';
 import { ListRow } from '../../../components/list/ListRow';
-import { dotted } from '../../../components/list/RecordCard';
 import { Text } from '../../../components/Text';
 import { useFormat } from '../../../hooks/useCompany';
 import { usePages } from '../../../hooks/useRead';

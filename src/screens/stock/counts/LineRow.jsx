@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { isCounted, isDifferent } from '../../../../domain/counts/line';
 import { placeKey } from '../../../../domain/counts/stockCount';
+import { dotted } from '../../../../domain/words';
 import { ListRow } from '../../../components/list/ListRow';
-import { dotted } from '../../../components/list/RecordCard';
 import { useFormat } from '../../../hooks/useCompany';
 
 function standingOf(line, format) {

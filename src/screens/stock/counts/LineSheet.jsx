@@ -1,19 +1,20 @@
 import { FormProvider } from 'react-hook-form';
-import { BLOCKERS, CAUTIONS } from '../../../../domain/counts/differences';
+import { BLOCKERS } from '../../../../domain/counts/differences';
 import { isCounted, sumOfRivals } from '../../../../domain/counts/line';
 import { remarksSchema } from '../../../../domain/counts/stockCount';
+import { dotted } from '../../../../domain/words';
 import { resolveLine } from '../../../api/countCopy';
 import { Button, OnlineButton } from '../../../components/Button';
 import { Facts } from '../../../components/Facts';
 import { NumberField, TextField } from '../../../components/form/Fields';
 import { FormRefusal, SubmitButton } from '../../../components/form/FormParts';
 import { Row, Stack } from '../../../components/Layout';
-import { dotted } from '../../../components/list/RecordCard';
 import { Notice } from '../../../components/Notice';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { useCompany, useFormat } from '../../../hooks/useCompany';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { Cautions } from './Cautions';
 import { LineHistory } from './LineHistory';
 
 function Rivals({ line: { rivals, productUnit }, resolving }) {
@@ -97,11 +98,7 @@ export function LineSheet({ count, line, onClear, onClose }) {
       <Sheet title={line.productName} onClose={onClose} footer={isOpen && footer}>
         {blocker ? <Notice tone="danger">{blocker}</Notice> : null}
         {isOpen && line.rivals && <Rivals {...{ line, resolving }} />}
-        {line.cautions?.map((caution) => (
-          <Notice key={caution} tone="warning">
-            {CAUTIONS[caution]}
-          </Notice>
-        ))}
+        <Cautions line={line} />
         <Facts facts={[...factsOf(line, format), ['Note', !isOpen && line.note]]} />
         {isOpen && (line.blocker === 'cost_needed' || Boolean(line.unitCost)) && (
           <NumberField name="unitCost" label="Unit cost" suffix={`${currency} / ${line.productUnit}`} />

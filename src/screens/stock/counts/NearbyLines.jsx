@@ -6,7 +6,7 @@ import { Text } from '../../../components/Text';
 import { useFormat } from '../../../hooks/useCompany';
 import { SPACE } from '../../../theme/tokens';
 import { LineRow } from './LineRow';
-import { useNews } from './useCount';
+import { useCounterState } from './useCount';
 
 const LINES_AHEAD = 4;
 
@@ -30,7 +30,7 @@ const Group = ({ title, keys, counter }) =>
 /** The line just counted, for a quick correction, and the next few of those that the filter walks through. */
 export function NearbyLines({ counter, showsFigures }) {
   const { list } = counter;
-  const { key: currentKey, lastKey, filter } = useNews(counter);
+  const { key: currentKey, lastKey, filter } = useCounterState(counter);
   const options = filterOptions(list.tally, showsFigures, useFormat());
   return (
     <>

@@ -1,17 +1,18 @@
-import { BLOCKERS, CAUTIONS } from '../../../../domain/counts/differences';
+import { BLOCKERS } from '../../../../domain/counts/differences';
 import { isDifferent } from '../../../../domain/counts/line';
 import { isNegative, isPositive } from '../../../../domain/decimal';
-import { counted } from '../../../../domain/words';
+import { counted, dotted } from '../../../../domain/words';
 import { Card } from '../../../components/Card';
 import { EntryTable } from '../../../components/document/EntryTable';
 import { CsvButton, PdfButton } from '../../../components/export/ShareButtons';
 import { Facts } from '../../../components/Facts';
 import { Row, Stack } from '../../../components/Layout';
-import { dotted, RecordCard } from '../../../components/list/RecordCard';
+import { RecordCard } from '../../../components/list/RecordCard';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { useFormat } from '../../../hooks/useCompany';
 import { useOpener } from '../../../hooks/useOpener';
+import { Cautions } from './Cautions';
 import { closingFacts, resultFacts, scopeFacts } from './countFacts';
 import { variancePage } from './printouts';
 import { RefusedEntries } from './RefusedEntries';
@@ -90,11 +91,7 @@ export function DifferenceCard({ line, onPress }) {
       {...{ facts, onPress }}
     >
       {line.blocker && <Notice tone="danger">{BLOCKERS[line.blocker]}</Notice>}
-      {line.cautions.map((caution) => (
-        <Notice key={caution} tone="warning">
-          {CAUTIONS[caution]}
-        </Notice>
-      ))}
+      <Cautions line={line} />
     </RecordCard>
   );
 }

@@ -2,7 +2,7 @@ import { useEffect, useLayoutEffect, useRef } from 'react';
 import { useStore } from 'zustand';
 import { EmptyState } from '../../../components/States';
 import { CurrentLine } from './CurrentLine';
-import { useNews } from './useCount';
+import { useCounterState } from './useCount';
 
 function NoLineLeft({ list, filter, showsFigures, onFound }) {
   const action = { label: 'Add found goods', onPress: onFound };
@@ -25,7 +25,7 @@ function NoLineLeft({ list, filter, showsFigures, onFound }) {
 /** The line to count, ready for its digits, or why there is none. It alone is drawn at once when the counter moves on. */
 export function TopLine({ counter, takesFocus, showsFigures, onDetails, onFound }) {
   const { list, store } = counter;
-  const { filter } = useNews(counter);
+  const { filter } = useCounterState(counter);
   const key = useStore(store, (state) => state.key);
   const line = list.line(key);
   const input = useRef(null);

@@ -1,6 +1,4 @@
-import { LIMITS } from '../../../../domain/limits';
-import { rowsByPage } from '../../../../domain/pages';
-import { api } from '../../../api/client';
+import { readEveryPage } from '../../../api/everyPage';
 import { printedFacts, printedSignatures, printedTable } from '../../../components/export/printedPage';
 import { closingFacts, countFacts, resultFacts } from './countFacts';
 
@@ -27,11 +25,7 @@ export function countSheetPage(count, list, format) {
 }
 
 export async function variancePage(count, format) {
-  const pageAt = (cursor) =>
-    api.get(`/stock-counts/${count.id}/review`, { params: { cursor, limit: LIMITS.pageSize } });
-  const first = await pageAt();
-  const lines = [];
-  for await (const rows of rowsByPage(first, pageAt)) lines.push(...rows);
+  const { first, rows: lines } = await readEveryPage(`/stock-counts/${count.id}/review`);
   const table = printedTable({
     title: 'Differences by value',
     columns: [

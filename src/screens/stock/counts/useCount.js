@@ -7,9 +7,9 @@ import { useOutbox } from '../../../stores/outbox';
 import { Counter } from './counter';
 
 const POLL_MS = 3000;
-const NEWS_MS = 120;
+const REDRAW_AFTER_MS = 120;
 
-const NO_NEWS = () => () => {};
+const NO_SUBSCRIPTION = () => () => {};
 
 /** This phone's entries for a count that the server does not have. */
 export function useUnsentEntries(countId) {
@@ -24,24 +24,24 @@ export function useUnsentEntries(countId) {
  * Draws a part of the screen again soon after the lines change or the counter moves on, so that the next line never
  * waits for it. Gives the counter's state.
  */
-export function useNews({ copy, store }) {
+export function useCounterState({ copy, store }) {
   const [, redraw] = useReducer((edition) => edition + 1, 0);
   useEffect(() => {
     let timer;
-    function hear() {
+    function redrawSoon() {
       timer ??= setTimeout(() => {
         timer = null;
         startTransition(redraw);
-      }, NEWS_MS);
+      }, REDRAW_AFTER_MS);
     }
     const stops = [
-      copy.subscribe(hear),
+      copy.subscribe(redrawSoon),
       store.subscribe(
-        (state, before) => (state.key !== before.key || state.filter !== before.filter) && hear(),
+        (state, before) => (state.key !== before.key || state.filter !== before.filter) && redrawSoon(),
       ),
       () => clearTimeout(timer),
     ];
-    hear();
+    redrawSoon();
     return () => stops.forEach((stop) => stop());
   }, [copy, store]);
   return store.getState();
@@ -65,7 +65,7 @@ export function useCount(id) {
     subscribed: useIsFocused(),
     refetchInterval: () => copy?.count?.status === 'open' && POLL_MS,
   });
-  useSyncExternalStore(copy?.subscribe ?? NO_NEWS, () => copy?.count?.status);
+  useSyncExternalStore(copy?.subscribe ?? NO_SUBSCRIPTION, () => copy?.count?.status);
   useEffect(() => {
     copy?.showUnsent(useOutbox.getState());
     return copy && useOutbox.subscribe(copy.showUnsent);

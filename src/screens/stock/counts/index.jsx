@@ -1,7 +1,7 @@
 import { accuracyPercent } from '../../../../domain/counts/differences';
 import { stockCount } from '../../../../domain/counts/stockCount';
+import { dotted } from '../../../../domain/words';
 import { ChartCard } from '../../../components/charts/ChartCard';
-import { dotted } from '../../../components/list/RecordCard';
 import { useFormat } from '../../../hooks/useCompany';
 import { statusChips } from '../../shared/describe';
 import { RecordListScreen } from '../../shared/RecordListScreen';

@@ -1,9 +1,9 @@
 // "Machine stopped" and "Running again" always go through the outbox, so they work the same with or without signal.
-import { afterTaps } from '../../../../domain/machines/board';
-import { newId } from '../../../api/ids';
-import { queryClient, refreshReads } from '../../../api/queries';
-import { onSent } from '../../../api/sync';
-import { enqueue, outboxItems, removeItems, scopeOfItem } from '../../../stores/outbox';
+import { afterTaps } from '../../domain/machines/board';
+import { enqueue, outboxItems, removeItems, scopeOfItem } from '../stores/outbox';
+import { newId } from './ids';
+import { queryClient, refreshReads } from './queries';
+import { onSent } from './sync';
 
 const KIND = 'stop';
 

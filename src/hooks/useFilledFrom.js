@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { useRead } from '../../hooks/useRead';
-import { useSetValues, useValue } from './scope';
+import { useSetValues, useValue } from '../components/form/scope';
+import { useRead } from './useRead';
 
 /**
  * Fills a form with `valuesFrom(reply)` each time `field` points to another record, and leaves a saved draft, `record`,
