@@ -41,6 +41,7 @@ const SUITES = {
   faults: { run: () => runTests('faults'), lacks: !findPostgres() && 'PostgreSQL' },
   postgres: { run: onPostgres, lacks: !findPostgres() && 'PostgreSQL' },
   browser: { run: inBrowser, lacks: !findChromium() && 'Chromium' },
+  package: { run: () => runTests('package') },
   native: { run: () => runTool('jest/bin/jest.js', []) },
   bundles: {
     run: () => runExpo(['export', '-p', 'ios', '-p', 'android', ...HERMES, '--output-dir', 'dist/native']),

@@ -69,7 +69,7 @@ export function enqueue(write) {
     const position = Math.max(Date.now(), (outboxItems().at(-1)?.position ?? 0) + 1);
     const item = { ...write, key, format: FORMAT, position, queuedAt: new Date().toISOString() };
     await store(item);
-    show([key], [item]);
+    if (isOwn(key)) useOutbox.setState({ items: outboxItems().concat(item) });
     return item;
   });
 }

@@ -3,7 +3,8 @@ import { sql } from 'kysely';
 import { amountsAsText } from '../../../domain/decimal.js';
 import { invoiceStatus } from '../../../domain/purchasing/invoices.js';
 import { filtered, pageOf } from '../../db/paging.js';
-import { companyKey, rowsOf } from '../../db/sql.js';
+import { runPrepared } from '../../db/prepared.js';
+import { companyKey } from '../../db/sql.js';
 import { STANDS } from '../documents/list.js';
 import { blockedBy } from '../ledger/reversal.js';
 import { matchesWords } from '../masters/rows.js';
@@ -16,7 +17,7 @@ import { changeInvoices, settleCredit } from './credit.js';
  */
 export async function raiseInvoice(context, receipt, amount) {
   const ofSupplier = sql`company_id = ${companyKey(context.company)} and supplier_id = ${receipt.supplierId}`;
-  const [invoice] = await rowsOf(
+  const [invoice] = await runPrepared(
     context.db,
     sql`
       insert into supplier_invoices (company_id, supplier_id, id, receipt_id, number, date, due_date, amount)
