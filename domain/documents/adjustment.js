@@ -18,7 +18,10 @@ export const adjustment = {
   entity: 'adjustments',
   prefix: 'ADJ',
   statuses: ['draft', 'posted'],
-  transitions: POST_AND_REVERSE,
+  transitions: {
+    ...POST_AND_REVERSE,
+    reverse: { ...POST_AND_REVERSE.reverse, isOffered: ({ kind }) => kind !== 'count' },
+  },
   schema: z
     .object({
       warehouseId: id,

@@ -1,5 +1,6 @@
 // A document type is `{entity, prefix, schema, transitions}`, with `initialStatus` if it does not start as a draft.
 // A transition is `{from, to}`, with `input` (a schema) if it takes a body and `permission` if writing is not enough.
+// With `isOffered(document)`, the app leaves the action out where it could only be refused.
 import { can } from '../roles.js';
 
 export const initialStatusOf = (type) => type.initialStatus ?? 'draft';
@@ -24,6 +25,7 @@ export const actionsFor = (type, document, role) =>
     (action) =>
       stands(document) &&
       type.transitions[action].from.includes(document.status) &&
+      type.transitions[action].isOffered?.(document) !== false &&
       can(role, permissionFor(type, action)),
   );
 

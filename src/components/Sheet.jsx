@@ -1,4 +1,6 @@
+import { NavigationContext, useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
+import { use } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AboveKeyboard } from '../platform/keyboard';
@@ -11,12 +13,16 @@ import { Notice } from './Notice';
 import { Scrolling } from './Screen';
 import { Text } from './Text';
 
+// A sheet would otherwise cover a screen that is opened on top of its own.
+const ScreenOverlay = (props) => useIsFocused() && <Overlay {...props} />;
+
 /** A panel over the foot of the screen, shown for as long as it is rendered. `scroll={false}` makes it full height. */
 export function Sheet({ title, onClose, scroll = true, footer, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const Cover = use(NavigationContext) ? ScreenOverlay : Overlay;
   return (
-    <Overlay onClose={onClose}>
+    <Cover onClose={onClose}>
       <AboveKeyboard style={[styles.backdrop, { paddingTop: insets.top + SPACE.xl }]}>
         <Pressable accessible={false} focusable={false} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View style={[styles.sheet, !scroll && styles.tall, { paddingBottom: insets.bottom }]}>
@@ -34,7 +40,7 @@ export function Sheet({ title, onClose, scroll = true, footer, children }) {
           ) : null}
         </View>
       </AboveKeyboard>
-    </Overlay>
+    </Cover>
   );
 }
 

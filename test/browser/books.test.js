@@ -41,7 +41,7 @@ test('acceptance 2: a new product gets opening stock of 10 @ 5,00, seen in stock
   await phone.tap('Add “Nuts”');
   await phone.sees('Nuts');
   await phone.tap('Save');
-  await phone.sees('Quick actions');
+  await phone.sees('Now bring in your stock');
   await phone.seesNo('Add your first warehouse and product');
 
   await phone.menu('Stock', 'Stock by warehouse');

@@ -29,9 +29,9 @@ test('acceptance 8: 20 bread need 10 kg of flour, 8 kg are short, and Start is b
   for (const figure of [/Needed: 10\skg/, /Available: 2\skg/, /Shortage: 8\skg/])
     await phone.field(figure).waitFor();
 
-  await phone.confirm('Start');
-  await phone.sees(/There is a shortage of 8 kg of Flour/);
-  await phone.seesNo('Start even with a shortage');
+  await phone.sees('W1 is short of 1 component, so this order cannot start yet.');
+  assert.ok(await phone.button('Start').isDisabled());
+  await phone.seesNo('Override');
   assert.equal((await bakery.all('/production-orders'))[0].status, 'released');
 });
 
@@ -40,7 +40,7 @@ test('an owner starts despite a shortage, and completes with what was really use
   await bakery.opening(bakery.flour, 9, 2);
   const order = await bakery.plan({ plannedQty: 20 }, 'release');
   const phone = await open({ as: bakery, screen: `production-orders/view?id=${order.id}` });
-  await phone.tap('Start');
+  await phone.tap('Override');
   await phone.button('Start even with a shortage', 'switch').tap();
   await phone.tap('Start');
   await phone.sees('In progress', 'Shortage overridden by');

@@ -16,6 +16,9 @@ import { Effects } from './Effects';
 export const shownStatus = ({ status, reversedById, reversalOfId, unsentStatus }) =>
   unsentStatus ?? (reversedById ? 'reversed' : reversalOfId ? 'reversal' : status);
 
+// A link's row is taller, to be tapped, and would break the rhythm of the others.
+const linksLast = (facts) => [...facts.filter((fact) => !fact?.[2]), ...facts.filter((fact) => fact?.[2])];
+
 function Lines({ type, document, problems }) {
   const format = useFormat();
   const shown = useShownCount(document.lines.length);
@@ -71,7 +74,7 @@ export function DocumentBody({ type, document, refusal }) {
         title={type.subjectOf(document)}
         subtitle={format.date(document.date)}
         status={shownStatus(document)}
-        facts={facts}
+        facts={linksLast(facts)}
       />
       {Extras && <Extras document={document} />}
       {type.lineSummary && document.lines && <Lines {...{ type, document }} problems={refusal?.fields} />}

@@ -25,16 +25,34 @@ const ACTIONS = [
   },
   { title: 'Log downtime', icon: 'engine-off-outline', permission: 'write:downtimes', opens: 'machines' },
   {
+    title: 'Plan production',
+    icon: 'clipboard-play-outline',
+    permission: 'write:production-orders',
+    opens: 'production-orders/form',
+  },
+  {
     title: 'Order goods',
     icon: 'cart-plus',
     permission: 'write:purchase-orders',
     opens: 'purchase-orders/form',
   },
   {
+    title: 'Pay a supplier',
+    icon: 'cash-multiple',
+    permission: 'write:supplier-payments',
+    opens: 'supplier-payments/form',
+  },
+  {
     title: 'Deliver goods',
     icon: 'package-up',
     permission: 'write:delivery-notes',
     opens: 'delivery-notes/form',
+  },
+  {
+    title: 'Plan a shipment',
+    icon: 'truck-delivery-outline',
+    permission: 'write:shipments',
+    opens: 'shipments/form',
   },
 ];
 

@@ -1,15 +1,30 @@
 import { indexBy } from '../../../domain/collections';
 import { needsOf } from '../../../domain/production/materials';
+import { Button, OnlineButton } from '../../components/Button';
 import { DateField, NumberField, SwitchField } from '../../components/form/Fields';
 import { LineEditor } from '../../components/form/LineEditor';
 import { ADD_GOODS, productSummary } from '../../components/form/LineFields';
 import { useValue } from '../../components/form/scope';
 import { useCan } from '../../hooks/useCompany';
+import { useOnline } from '../../stores/connection';
 import { isShort, useRequirements } from './OrderMaterials';
+
+const useHasShortage = (order) => useRequirements(order).data?.items.some(isShort);
+
+function StartButton({ document: order, ...button }) {
+  const [can, online, hasShortage] = [useCan(), useOnline(), useHasShortage(order)];
+  if (!online || !hasShortage) return <OnlineButton {...button} />;
+  return (
+    <>
+      {can('manage') && <Button grow tone="warning" label="Override" onPress={button.onPress} />}
+      <Button {...button} icon="lock-outline" disabled />
+    </>
+  );
+}
 
 function StartFields({ document: order }) {
   const mayOverride = useCan()('manage');
-  const hasShortage = useRequirements(order).data?.items.some(isShort);
+  const hasShortage = useHasShortage(order);
   if (!mayOverride || !hasShortage) return null;
   return (
     <SwitchField
@@ -63,6 +78,7 @@ export const ORDER_STEPS = {
   start: {
     done: 'started',
     explain: () => 'The components stay in stock until the order is completed.',
+    Trigger: StartButton,
     Fields: StartFields,
   },
   complete: {

@@ -42,7 +42,7 @@ export const supplierPayments = {
   subjectOf: (payment) => payment.supplierName,
   factsOf: (payment, format) => [
     ['Amount', format.money(payment.amount)],
-    ['Account', payment.accountCode],
+    ['From account', payment.accountCode],
     ['Note', payment.note],
   ],
   Extras: Allocations,

@@ -36,9 +36,9 @@ export function DocumentScreen({ description: type, navigation, route }) {
   };
 
   const actions = actionsFor(type, document, role).map((action) => {
-    const { label, tone, minor } = actionLook(type, action);
+    const { label, tone, minor, Trigger } = actionLook(type, action);
     return {
-      as: OnlineButton,
+      ...(Trigger ? { as: Trigger, document } : { as: OnlineButton }),
       label,
       tone,
       minor,
