@@ -3,6 +3,12 @@ import { TZDate } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
 import { formatISO } from 'date-fns/formatISO';
 
+export const MINUTE = 60_000;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+export const isoOf = (time) => new Date(time).toISOString();
+
 const dayText = (moment) => formatISO(moment, { representation: 'date' });
 
 function midnight(day, timeZone) {

@@ -1,10 +1,12 @@
 import { choice, id } from '../../domain/fields.js';
 import { endingSchema, sentStopSchema, STOP_KINDS } from '../../domain/machines/schemas.js';
 import { downtime } from '../../domain/reports/downtime.js';
-import { downtimeReport, machineTimeline, stopsOfOrder } from '../services/machines/figures.js';
 import { machines, reasons } from '../services/machines/masters.js';
+import { stopsOfOrder } from '../services/machines/orderStops.js';
+import { readDowntime } from '../services/machines/report.js';
 import { listStops, STOP_STATUSES } from '../services/machines/stopList.js';
 import { createStop, deleteStop, endStop, readStop, updateStop } from '../services/machines/stops.js';
+import { machineTimeline } from '../services/machines/timeline.js';
 import { masterRoutes } from './shared/masterRoutes.js';
 import { recordRoutes } from './shared/recordRoutes.js';
 import { reportRoute } from './shared/reportRoute.js';
@@ -12,7 +14,7 @@ import { DATE_RANGE, listQuery, queryOf } from './shared/schemas.js';
 
 export const machineRoutes = [
   ...[machines, reasons].flatMap(masterRoutes),
-  reportRoute(downtime, downtimeReport),
+  reportRoute(downtime, readDowntime),
   ...recordRoutes(
     { entity: 'downtimes', schema: sentStopSchema },
     listQuery({

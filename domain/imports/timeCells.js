@@ -1,8 +1,7 @@
 import { tzOffset } from '@date-fns/tz';
 import { unique } from '../collections.js';
+import { DAY, MINUTE } from '../dates.js';
 
-const MINUTE = 60_000;
-const DAY = 24 * 60 * MINUTE;
 const LONGEST_TIME = 80;
 const EXAMPLE = '2026-03-31 14:05';
 

@@ -1,7 +1,8 @@
 // The figures of docs/machines.md. Time is added up in whole milliseconds, and rounded only as it is given out.
 // A stop here is a span with its `kind`, its `reason`, and `isOpen` if its end is only now.
+import { HOUR } from '../dates.js';
 import { divide, QTY_DECIMALS } from '../decimal.js';
-import { clipped, flattened, HOUR, lengthOf, shared } from './spans.js';
+import { clipped, flattened, lengthOf, shared } from './spans.js';
 import { workingTime } from './workingHours.js';
 
 const quotient = (dividend, divisor, decimals = 2) =>

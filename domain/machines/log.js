@@ -1,5 +1,6 @@
 // What a machine's log of stops may hold.
-import { byStart, isoOf, spanOf } from './spans.js';
+import { isoOf } from '../dates.js';
+import { byStart, spanOf } from './spans.js';
 
 /** What is wrong with a stop's times, as `{field, message}`, if anything is. */
 export function timeProblem(stop, now) {

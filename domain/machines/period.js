@@ -1,7 +1,8 @@
 // Days and shifts are set by the clock on the wall. A wall time here is that reading as if it were UTC, so that its
 // days all have 24 hours; a period turns wall times into instants.
 import { tzOffset } from '@date-fns/tz';
-import { byStart, clipped, DAY, isoOf, merged, MINUTE, shared } from './spans.js';
+import { DAY, isoOf, MINUTE } from '../dates.js';
+import { byStart, clipped, merged, shared } from './spans.js';
 
 export const wallMidnight = (day) => Date.parse(day);
 

@@ -1,10 +1,3 @@
-// A span is `{start, end}` in whole milliseconds. A list of spans is in order and free of overlaps unless it says not.
-export const MINUTE = 60_000;
-export const HOUR = 60 * MINUTE;
-export const DAY = 24 * HOUR;
-
-export const isoOf = (time) => new Date(time).toISOString();
-
 /** A stop or a run as a span. One that is still open reaches up to `now`. */
 export const spanOf = (record, now) => ({
   ...record,

@@ -1,5 +1,5 @@
 // "Machine stopped" and "Running again" carry the time of the tap by the phone's clock, and that clock's `sentAt`.
-import { isoOf } from './spans.js';
+import { isoOf, MINUTE } from '../dates.js';
 
 /** How long a request may take to arrive without that being taken for a wrong clock. */
 const TRANSIT = 5000;
@@ -10,7 +10,7 @@ export function correctedTap(time, sentAt, now) {
   return isoOf(Math.min(Date.parse(time) + (gap < 0 || gap > TRANSIT ? gap : 0), now));
 }
 
-const isWholeMinute = (time) => Date.parse(time) % 60_000 === 0;
+const isWholeMinute = (time) => Date.parse(time) % MINUTE === 0;
 
 /** No tap comes after `sentAt`, and two taps do not both fall on the minute to the millisecond. */
 const wasTyped = ({ start, end }, sentAt) =>

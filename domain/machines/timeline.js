@@ -1,4 +1,5 @@
-import { clipped, flattened, isoOf, overlaid } from './spans.js';
+import { isoOf } from '../dates.js';
+import { clipped, flattened, overlaid } from './spans.js';
 import { workingTime } from './workingHours.js';
 
 /**

@@ -1,5 +1,5 @@
 // Stops and working hours as people read them. `format` comes from `formatsFor`.
-import { HOUR, isoOf, MINUTE } from './spans.js';
+import { HOUR, isoOf, MINUTE } from '../dates.js';
 import { endsNextDay } from './workingHours.js';
 
 export const DAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];

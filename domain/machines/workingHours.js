@@ -1,6 +1,7 @@
 import { groupBy } from '../collections.js';
+import { DAY, HOUR, MINUTE } from '../dates.js';
 import { wallMidnight } from './period.js';
-import { clipped, DAY, HOUR, merged, MINUTE } from './spans.js';
+import { clipped, merged } from './spans.js';
 
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 

@@ -1,9 +1,10 @@
 // Logs, ends, corrects and deletes stops. Writes hold the company's lock, so what is checked here stays true.
 import { randomUUID } from 'node:crypto';
+import { isoOf } from '../../../domain/dates.js';
 import { formatsFor } from '../../../domain/format.js';
 import { stopInTheWay, timeProblem } from '../../../domain/machines/log.js';
 import { sentStopSchema, stopSchema } from '../../../domain/machines/schemas.js';
-import { isoOf, spanOf } from '../../../domain/machines/spans.js';
+import { spanOf } from '../../../domain/machines/spans.js';
 import { correctedTap, notJustBefore, withCorrectedTaps } from '../../../domain/machines/taps.js';
 import { overlapMessage } from '../../../domain/machines/wording.js';
 import { conflict, conflictWith, invalidField } from '../../../domain/refusal.js';

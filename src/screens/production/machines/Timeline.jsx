@@ -1,7 +1,8 @@
 import { format as formatDay } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { View } from 'react-native';
-import { clipped, HOUR, lengthOf, spanOf } from '../../../../domain/machines/spans';
+import { HOUR } from '../../../../domain/dates';
+import { clipped, lengthOf, spanOf } from '../../../../domain/machines/spans';
 import { durationText } from '../../../../domain/machines/wording';
 import { capitalized } from '../../../../domain/words';
 import { Row, Stack } from '../../../components/Layout';
