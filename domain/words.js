@@ -1,6 +1,6 @@
 export const capitalized = (words) => words.charAt(0).toUpperCase() + words.slice(1);
 
-export const plural = (noun) => `${noun.replace(/y$/, 'ie').replace(/f$/, 've')}s`;
+export const plural = (noun) => `${noun.replace(/([^aeiou])y$/, '$1ie').replace(/f$/, 've')}s`;
 
 /** "1 document", "3 documents". */
 export const counted = (count, noun) => `${count} ${count === 1 ? noun : plural(noun)}`;

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { createContext, use, useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, TextInput } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,11 +10,24 @@ export const AboveKeyboard = (props) => (
   <KeyboardAvoidingView {...props} behavior="padding" keyboardVerticalOffset={-useSafeAreaInsets().bottom} />
 );
 
+const ScrollIntoView = createContext(null);
+
+/** Gives a function that scrolls the FieldScrollView around a view just far enough to show it, with margins. */
+export const useScrollIntoView = () => use(ScrollIntoView);
+
 /** When the keyboard takes its room, this scrolls to the focused field and as much of `roomBelow` it as will fit. */
 export function FieldScrollView({ roomBelow = HINT_ROOM, ...props }) {
   const [view, content, offset] = [useRef(null), useRef(null), useRef(0)];
+  const viewHeight = useRef(0);
+
+  const scrollIntoView = (target, { above, below }) =>
+    target.measureLayout(content.current, (_left, top, _width, height) => {
+      const least = top + height + below - viewHeight.current;
+      view.current?.scrollTo({ y: Math.max(0, Math.min(top - above, Math.max(least, offset.current))) });
+    });
 
   function reveal({ nativeEvent: { layout } }) {
+    viewHeight.current = layout.height;
     TextInput.State.currentlyFocusedInput()?.measureLayout(content.current, (_left, top, _width, height) => {
       const y = Math.min(top - LABEL_ROOM, top + height + roomBelow - layout.height);
       if (y > offset.current) view.current?.scrollTo({ y });
@@ -22,13 +35,15 @@ export function FieldScrollView({ roomBelow = HINT_ROOM, ...props }) {
   }
 
   return (
-    <ScrollView
-      {...props}
-      ref={view}
-      innerViewRef={content}
-      keyboardDismissMode="interactive"
-      onLayout={reveal}
-      onScroll={({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.y)}
-    />
+    <ScrollIntoView value={scrollIntoView}>
+      <ScrollView
+        {...props}
+        ref={view}
+        innerViewRef={content}
+        keyboardDismissMode="interactive"
+        onLayout={reveal}
+        onScroll={({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.y)}
+      />
+    </ScrollIntoView>
   );
 }

@@ -1,2 +1,9 @@
 // A browser makes room for the keyboard by itself.
 export { View as AboveKeyboard, ScrollView as FieldScrollView } from 'react-native';
+
+function scrollIntoView(element, { above, below }) {
+  element.style.scrollMargin = `${above}px 0 ${below}px`;
+  element.scrollIntoView({ block: 'nearest' });
+}
+
+export const useScrollIntoView = () => scrollIntoView;

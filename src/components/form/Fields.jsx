@@ -2,6 +2,7 @@ import { Switch } from 'react-native-paper';
 import { TARGET } from '../../theme/tokens';
 import { IconButton } from '../Button';
 import { Segments } from '../Chips';
+import { Fault } from '../Fault';
 import { Row, Stack } from '../Layout';
 import { Select } from '../Select';
 import { Tappable } from '../Tappable';
@@ -26,9 +27,11 @@ export const Labelled = ({ label, required, hint, error, grow, onClear, children
         <IconButton icon="close" tone="muted" label={`Clear ${label.toLowerCase()}`} onPress={onClear} />
       )}
     </Row>
-    {error || hint ? (
-      <Text size={error ? 14 : 12} tone={error ? 'danger' : 'muted'}>
-        {error || hint}
+    {error ? (
+      <Fault>{error}</Fault>
+    ) : hint ? (
+      <Text size={12} tone="muted">
+        {hint}
       </Text>
     ) : null}
   </Stack>

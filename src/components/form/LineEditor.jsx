@@ -6,6 +6,7 @@ import { themedStyles } from '../../theme/styles';
 import { RADIUS, SPACE } from '../../theme/tokens';
 import { Button, IconButton } from '../Button';
 import { Card } from '../Card';
+import { Fault } from '../Fault';
 import { Row, Stack } from '../Layout';
 import { ListRow } from '../list/ListRow';
 import { RecordPicker } from '../list/RecordPicker';
@@ -119,11 +120,7 @@ export function LineEditor({
         </Stack>
       )}
       <ShowMore {...shown} />
-      {listError ? (
-        <Text size={14} tone="danger">
-          {listError}
-        </Text>
-      ) : null}
+      {listError ? <Fault>{listError}</Fault> : null}
       {add && (
         <Button
           icon="plus"

@@ -1,7 +1,7 @@
 import { useColors } from '../../theme/styles';
 import { SPACE } from '../../theme/tokens';
+import { Fault } from '../Fault';
 import { Tappable } from '../Tappable';
-import { Text } from '../Text';
 import { Summary } from './RecordCard';
 
 /** A ruled row inside a card or a sheet, with its `children` and its `error` under it. */
@@ -11,11 +11,7 @@ export function ListRow({ onPress, accessibilityLabel, error, children, ...summa
     <Tappable onPress={onPress} accessibilityLabel={accessibilityLabel} style={row}>
       <Summary {...summary} />
       {children}
-      {error ? (
-        <Text size={14} tone="danger">
-          {error}
-        </Text>
-      ) : null}
+      {error ? <Fault>{error}</Fault> : null}
     </Tappable>
   );
 }

@@ -13,23 +13,29 @@ const Minor = ({ children, ...props }) =>
   ) : null;
 
 /** A title over a subtitle on the left; a status, or a figure over a note, on the right. */
-export const Summary = ({ title, subtitle, status, figure, figureTone, note }) => (
-  <Row align="flex-start" gap="m">
-    <Stack grow>
-      <Text bold>{title}</Text>
-      <Minor>{subtitle}</Minor>
+export function Summary({ title, subtitle, status, figure, figureTone, note }) {
+  const hasSecondRow = Boolean(note || (status && figure));
+  return (
+    <Stack>
+      <Row align="flex-start" gap="m">
+        <Stack grow>
+          <Text bold>{title}</Text>
+          {hasSecondRow && <Minor>{subtitle}</Minor>}
+        </Stack>
+        <Stack style={{ alignItems: 'flex-end', maxWidth: '55%' }}>
+          {status ? <StatusPill status={status} /> : null}
+          {figure ? (
+            <Text bold figure tone={figureTone}>
+              {figure}
+            </Text>
+          ) : null}
+          <Minor figure>{note}</Minor>
+        </Stack>
+      </Row>
+      {!hasSecondRow && <Minor>{subtitle}</Minor>}
     </Stack>
-    <Stack style={{ alignItems: 'flex-end', maxWidth: '55%' }}>
-      {status ? <StatusPill status={status} /> : null}
-      {figure ? (
-        <Text bold figure tone={figureTone}>
-          {figure}
-        </Text>
-      ) : null}
-      <Minor figure>{note}</Minor>
-    </Stack>
-  </Row>
-);
+  );
+}
 
 export const RecordCard = ({ facts, onPress, children, ...summary }) => (
   <Card onPress={onPress} style={{ gap: SPACE.s }}>

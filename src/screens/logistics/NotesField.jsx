@@ -2,11 +2,14 @@ import { useState } from 'react';
 import { dotted } from '../../../domain/words';
 import { Button, IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { Fault } from '../../components/Fault';
 import { useField } from '../../components/form/scope';
 import { Row, Stack } from '../../components/Layout';
 import { Summary } from '../../components/list/RecordCard';
 import { RecordPicker } from '../../components/list/RecordPicker';
+import { Waiting } from '../../components/States';
 import { Text } from '../../components/Text';
+import { useFilledFrom } from '../../hooks/useFilledFrom';
 
 const READY_TO_SHIP = { status: 'posted', unplanned: true };
 
@@ -15,25 +18,36 @@ export const noteSummary = (note) => ({
   subtitle: dotted(note.number, note.destination),
 });
 
+const briefly = ({ id, number, customerName, destination }) => ({ id, number, customerName, destination });
+
 /** A shipment's `deliveryNoteIds`. `notes` is kept beside them, as the server would give it, to show who each is for. */
 export function NotesField() {
   const ids = useField('deliveryNoteIds');
   const { value: notes, onChange } = useField('notes');
   const [picking, setPicking] = useState(false);
+  const start = useFilledFrom('fromNote', {
+    pathOf: (id) => `/delivery-notes/${id}`,
+    valuesFrom: (note) => ({ deliveryNoteIds: [note.id], notes: [briefly(note)] }),
+  });
 
   function setNotes(chosen) {
     onChange(chosen);
     ids.onChange(chosen.map(({ id }) => id));
   }
-  function add({ id, number, customerName, destination }) {
-    if (!ids.value.includes(id)) setNotes([...notes, { id, number, customerName, destination }]);
+  function add(note) {
+    if (!ids.value.includes(note.id)) setNotes([...notes, briefly(note)]);
   }
 
   return (
     <Card title="Delivery notes" aside={<Text tone="muted">{notes.length || ''}</Text>}>
-      <Text size={14} tone={ids.error ? 'danger' : 'muted'}>
-        {ids.error ?? 'Choose from the posted notes that are in no other shipment.'}
-      </Text>
+      {ids.error ? (
+        <Fault>{ids.error}</Fault>
+      ) : (
+        <Text size={14} tone="muted">
+          Choose from the posted notes that are in no other shipment.
+        </Text>
+      )}
+      {start.isWaiting && <Waiting read={start} />}
       {notes.map((note) => (
         <Row key={note.id}>
           <Stack grow>

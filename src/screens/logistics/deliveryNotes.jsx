@@ -17,6 +17,10 @@ export const deliveryNotes = {
     ['Shipment', note.shipmentId && (note.shipmentNumber ?? 'Planned'), opener('shipments', note.shipmentId)],
   ],
   lineSummary: productSummary,
+  followUps: ({ id, status, shipmentId }) => [
+    status === 'posted' &&
+      !shipmentId && { label: 'Plan a shipment', entity: 'shipments', params: { fromNote: id } },
+  ],
   actions: {
     post: {
       explain: (note) =>

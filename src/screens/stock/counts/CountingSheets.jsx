@@ -37,8 +37,8 @@ function MoreSheet({ count, counter, onSwitch, onClose }) {
       <Stack gap="s">
         <Text bold>Count sheet</Text>
         <Row wrap>
-          <PdfButton grow worksOffline name={name} page={() => countSheetPage(count, counter.list, format)} />
           <CsvButton grow name={name} path={`/stock-counts/${count.id}/sheet`} />
+          <PdfButton grow worksOffline name={name} page={() => countSheetPage(count, counter.list, format)} />
         </Row>
       </Stack>
     </Sheet>

@@ -28,7 +28,7 @@ function Quantities({ counter, line, input }) {
               <NumberInput
                 ref={unitId === BASE_UNIT ? input : undefined}
                 accessibilityLabel={unitId === BASE_UNIT ? 'Counted' : `Counted in ${unitCode}`}
-
+                placeholder="Counted"
                 value={typed[unitId]}
                 error={problem}
                 onChange={(text) => counter.type(unitId, text)}

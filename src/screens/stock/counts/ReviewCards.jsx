@@ -51,8 +51,8 @@ export function ReviewSummary({ count, review: { totals, entry, rows } }) {
       <Card title="Net change" aside={net}>
         <Facts facts={resultFacts(totals, format)} />
         <Row wrap>
-          <PdfButton grow name={name} page={() => variancePage(count, format)} />
           <CsvButton grow name={name} path={`/stock-counts/${count.id}/review`} params={{ format: 'csv' }} />
+          <PdfButton grow name={name} page={() => variancePage(count, format)} />
         </Row>
       </Card>
       {entry.length > 0 && (

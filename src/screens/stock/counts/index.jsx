@@ -15,7 +15,7 @@ const COUNTS_CHARTED = 12;
 const ACCURACY = {
   title: 'Accuracy over time',
   kind: 'percent',
-  shape: 'columns',
+  shape: 'timeline',
   series: [{ key: 'value', label: 'Lines that matched' }],
 };
 
