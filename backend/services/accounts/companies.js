@@ -46,6 +46,18 @@ export async function createCompany(runtime, userId, input) {
   return { company: companyOf(company), ...(await startSession(runtime, userId, company)) };
 }
 
+// A count tells a back-dated move by when its day ended, so a new zone would change what it expects.
+async function checkNoOpenCount(context) {
+  const count = await fromCompany(context, 'documents')
+    .select('number')
+    .where((where) => where.and({ entity: 'stock-counts', status: 'open' }))
+    .limit(1)
+    .executeTakeFirst();
+  if (!count) return;
+  const message = `Finalize or cancel ${count.number} before changing the time zone`;
+  throw conflictInField('timeZone', 'in_use', message);
+}
+
 export async function updateCompany(context, body) {
   const { db, company } = context;
   const changes = await changesTo(company, body, companySchema);
@@ -57,6 +69,7 @@ export async function updateCompany(context, body) {
     const message = 'The currency cannot change once there are documents';
     throw conflictInField('currency', 'in_use', message);
   }
+  if (changes.timeZone !== company.timeZone) await checkNoOpenCount(context);
   const updated = await db
     .updateTable('companies')
     .set({ ...changes, currencyDecimals: currencyDecimalsOf(changes.currency), version: company.version + 1 })

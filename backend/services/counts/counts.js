@@ -1,6 +1,7 @@
 import { seesFigures, stockCount } from '../../../domain/counts/stockCount.js';
 import { id } from '../../../domain/fields.js';
 import { act } from '../documents/actions.js';
+import { inHeader } from '../documents/filters.js';
 import { present } from '../documents/rows.js';
 import { finalize } from './finalize.js';
 import { freeze, prepareCount } from './freeze.js';
@@ -9,7 +10,7 @@ import { loadLines, presentLines } from './lines.js';
 const withoutFigures = ({ accuracy, differentLines, gains, losses, netValue, adjustmentId, ...count }) =>
   count;
 
-function presentOne(context, { frozenSeq, closedSeq, lines, ...count }) {
+function presentOne(context, { frozenSeq, closedSeq, timeZone, lines, ...count }) {
   const header = seesFigures(count, context.user.role)
     ? { adjustmentId: null, ...count }
     : withoutFigures(count);
@@ -18,7 +19,8 @@ function presentOne(context, { frozenSeq, closedSeq, lines, ...count }) {
 
 export const stockCounts = {
   ...stockCount,
-  filters: { warehouseId: id, productId: id },
+  filters: { warehouseId: id, productId: id, adjustmentId: id },
+  conditions: inHeader('adjustmentId'),
   prepare: prepareCount,
   afterSave: freeze,
   present: (context, counts) => counts.map((count) => presentOne(context, count)),

@@ -79,7 +79,13 @@ export function checkShelf(count, shelf, field) {
 
 export function prepareCount({ company, now }, count, { find }) {
   for (const shelfId of count.shelfIds) checkShelf(count, find('shelves', shelfId), 'shelfIds');
-  return { ...count, frozenAt: now, frozenSeq: company.lastMoveSeq, countedLines: 0 };
+  return {
+    ...count,
+    frozenAt: now,
+    frozenSeq: company.lastMoveSeq,
+    timeZone: company.timeZone,
+    countedLines: 0,
+  };
 }
 
 /** Gives a count that has just been saved its number, and a line for all the stock in its scope. */

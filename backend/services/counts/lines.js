@@ -69,9 +69,9 @@ async function readEntries({ db, company }, count, places) {
   });
 }
 
-// A closed count keeps to the moves that it saw, so its report never changes.
+// A closed count keeps to the moves and the time zone that it saw, so its report never changes.
 const movesQuery = (company, count, places) => sql`
-  select m.product_id, m.shelf_id, m.qty_base, m.posted_at, ${happenedAt(company)} as happened_at,
+  select m.product_id, m.shelf_id, m.qty_base, m.posted_at, ${happenedAt(count)} as happened_at,
     m.source_type = 'adjustments' or (
       select reversal_of_id is not null from documents where company_id = m.company_id and id = m.source_id
     ) as is_correction

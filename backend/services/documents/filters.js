@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
 import { id } from '../../../domain/fields.js';
 
-/** The `conditions` for filters on what a document's actions have worked out. */
-export const inResults = (...fields) =>
+/** The `conditions` for filters on fields that the server sets. A reversal has its original's results as its details. */
+export const inHeader = (...fields) =>
   Object.fromEntries(
-    fields.map((field) => [field, (value) => sql`results ->> ${sql.lit(field)} = ${value}`]),
+    fields.map((field) => [field, (value) => sql`(details || results) ->> ${sql.lit(field)} = ${value}`]),
   );
 
 /** Every list can find a reversal by its original, and the other way round. */

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { Company } from '../../support/company.js';
+import { Count } from '../../support/count.js';
 import { startServer } from '../../support/server.js';
 
 const server = await startServer();
@@ -96,4 +97,30 @@ test('costing follows the order of posting, so a back-dated receipt changes no e
   assert.deepEqual(await company.entryOf(note), ['Dr cogs 10.00', 'Cr inventory 10.00']);
   assert.deepEqual(await company.stockOf(product), { qty: '18', value: '110.00' });
   await company.assertReconciled();
+});
+
+test('moving the time zone west never dates a reversal before its original', async (t) => {
+  t.mock.timers.enable({ apis: ['Date'], now: new Date('2026-03-10T03:00:00Z') });
+  const [company, product] = await companyWithProduct({ timeZone: 'UTC' });
+  await company.opening(product, 10, 5);
+  const note = await company.deliver(product, 1);
+  await company.put('/company', { timeZone: 'America/Chicago' });
+  const { message } = await company.refused(409, `POST /delivery-notes/${note.id}/reverse`);
+  assert.match(message, /before 2026-03-10/);
+});
+
+test('a change of time zone waits for open counts, and leaves the figures of closed ones alone', async (t) => {
+  t.mock.timers.enable({ apis: ['Date'], now: new Date('2026-03-10T03:00:00Z') });
+  const [company, product] = await companyWithProduct({ timeZone: 'America/Chicago' });
+  await company.opening(product, 10, 5);
+  const count = await Count.open(company);
+  await count.enter(product, 9);
+  t.mock.timers.tick(1000);
+  await company.deliver(product, 1);
+  const { message } = await company.refused(409, 'PUT /company', { timeZone: 'UTC' });
+  assert.match(message, /SC-2026-0001/);
+
+  await count.finalize();
+  await company.put('/company', { timeZone: 'UTC' });
+  assert.equal((await count.read()).lines[0].difference, '-1');
 });
