@@ -39,8 +39,10 @@ export const date = z.iso
   .date({ ...orRequired('Enter a date as YYYY-MM-DD'), abort: true })
   .refine(inOurEra, ERA_MESSAGE);
 
-export const instant = z.iso
-  .datetime({ offset: true, abort: true, ...orRequired('Enter a time as ISO 8601 with an offset') })
+const isoTime = (precision) => z.iso.datetime({ offset: true, abort: true, precision });
+
+export const instant = z
+  .union([isoTime(), isoTime(z.TimePrecision.Minute)], orRequired('Enter a time as ISO 8601 with an offset'))
   .refine(inOurEra, ERA_MESSAGE);
 
 export const email = text(254).toLowerCase().pipe(z.email('Enter an email address'));

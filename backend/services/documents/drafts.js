@@ -8,11 +8,13 @@ import { relink, usedInMessage, usesOf } from '../records/links.js';
 import { resolveReferences } from '../records/references.js';
 import { checkSameCreate, fingerprintOf } from '../records/retries.js';
 import { onRecord } from '../records/tables.js';
+import { keepFactors } from './lines.js';
 import { documentOf, findDocumentRow, insertDocument, replaceContent, requireDocument } from './rows.js';
 
 async function complete(context, type, input, existing) {
   const find = await resolveReferences(context, input);
   const dated = { ...input, date: input.date ?? context.today };
+  if (existing?.lines) dated.lines = keepFactors(input.lines, existing.lines);
   return (await type.prepare?.(context, dated, { existing, find })) ?? dated;
 }
 

@@ -35,6 +35,15 @@ export function completeLines(
   });
 }
 
+const asEntered = (line) =>
+  [line.poLineIdx ?? line.productId, line.unitId, line.qty ?? line.loadedQty].join();
+
+/** Saving again leaves each line that was not changed its factor, whatever the product's is by now. */
+export function keepFactors(lines, savedLines = []) {
+  const factors = new Map(savedLines.map((line) => [asEntered(line), line.factor]));
+  return lines.map((line) => ({ ...line, factor: factors.get(asEntered(line)) }));
+}
+
 /** The `prepare` of a document whose lines are goods in its one warehouse. */
 export const prepareStockLines = (_context, document, { find }) => ({
   ...document,

@@ -20,7 +20,12 @@ function prepareLoad(_context, load, { find }) {
   });
   return {
     ...load,
-    lines: lines.map((line) => ({ ...line, baseUnitId: find('products', line.productId).baseUnitId })),
+    lines: lines.map((line) => ({
+      ...line,
+      baseUnitId: find('products', line.productId).baseUnitId,
+      soldQty: null,
+      returnedQty: null,
+    })),
   };
 }
 

@@ -72,6 +72,13 @@ export const products = {
   schema: productSchema,
   namedBy: 'code',
   searchedBy: ['name', 'barcode'],
-  filters: { categoryId: id, type: choice(PRODUCT_TYPES), archived: queryFlag, barcode: text() },
+  filters: {
+    categoryId: id,
+    baseUnitId: id,
+    defaultShelfId: id,
+    type: choice(PRODUCT_TYPES),
+    archived: queryFlag,
+    barcode: text(),
+  },
   prepare: checkProduct,
 };

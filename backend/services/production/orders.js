@@ -56,5 +56,6 @@ export const productionOrders = {
     ...order,
     productId: find('recipes', order.recipeId).productId,
   }),
+  present: (_context, orders) => orders.map((order) => ({ actualQty: null, ...order })),
   actions: { release, start, complete, cancel: ({ now }) => ({ results: { endedAt: now } }) },
 };

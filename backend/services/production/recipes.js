@@ -3,7 +3,7 @@ import { id } from '../../../domain/fields.js';
 import { recipeSchema } from '../../../domain/masters/recipe.js';
 import { conflictInField, invalidField } from '../../../domain/refusal.js';
 import { rowsOf } from '../../db/sql.js';
-import { badLine, completeLines } from '../documents/lines.js';
+import { badLine, completeLines, keepFactors } from '../documents/lines.js';
 import { usedInMessage, usesOf } from '../records/links.js';
 
 /** The product itself, and every product that the other recipes make from it at any depth. */
@@ -45,7 +45,9 @@ async function prepareRecipe(context, recipe, { existing, find }) {
   const product = find('products', recipe.productId);
   if (product.type === 'service')
     throw invalidField('productId', `${product.name} is a service, so it cannot be made`);
-  const components = completeLines(recipe.components, find, { list: 'components' });
+  const components = completeLines(keepFactors(recipe.components, existing?.components), find, {
+    list: 'components',
+  });
   await checkKeepsProduct(context, recipe, existing);
   await checkNoLoop(context, recipe, { existing, find });
   // The database puts the product's name in front, and keeps it up to date.

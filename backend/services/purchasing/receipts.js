@@ -5,6 +5,7 @@ import { id } from '../../../domain/fields.js';
 import { credit, debit } from '../../../domain/ledger/entry.js';
 import { receiveLines, unreceiveLines } from '../../../domain/purchasing/receiving.js';
 import { conflict, conflictInField, forbidden } from '../../../domain/refusal.js';
+import { inHeader } from '../documents/filters.js';
 import { badLine, completeLines, ledgerLine } from '../documents/lines.js';
 import { requireDocument } from '../documents/rows.js';
 import { post } from '../ledger/post.js';
@@ -35,7 +36,7 @@ async function matchToOrder(context, receipt, { existing, find: findInInput }) {
       ...line,
       productId: ordered.productId,
       unitId,
-      factor: unitId === ordered.unitId ? ordered.factor : null,
+      factor: unitId === ordered.unitId ? ordered.factor : line.factor,
     };
   });
   const find = await resolveReferences(context, matched);
@@ -107,7 +108,8 @@ async function unreceive(context, receipt) {
 
 export const goodsReceipts = {
   ...goodsReceipt,
-  filters: { poId: id, supplierId: id, warehouseId: id, productId: id },
+  filters: { poId: id, supplierId: id, warehouseId: id, productId: id, invoiceId: id },
+  conditions: inHeader('invoiceId'),
   searchedBy: ['note'],
   prepare: matchToOrder,
   actions: { post: receive, reverse: unreceive },

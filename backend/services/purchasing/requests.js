@@ -2,6 +2,7 @@ import { purchaseRequest } from '../../../domain/documents/purchaseRequest.js';
 import { id } from '../../../domain/fields.js';
 import { conflictInField } from '../../../domain/refusal.js';
 import { isAnyOf } from '../../db/sql.js';
+import { inHeader } from '../documents/filters.js';
 import { completeLines } from '../documents/lines.js';
 import { updateDocuments } from '../documents/rows.js';
 import { withNames } from '../records/names.js';
@@ -12,7 +13,8 @@ const answered = (request, note) => note && { note, requestNote: request.note };
 
 export const purchaseRequests = {
   ...purchaseRequest,
-  filters: { productId: id },
+  filters: { productId: id, requestedBy: id, approvedBy: id, poId: id },
+  conditions: inHeader('requestedBy', 'approvedBy', 'poId'),
   searchedBy: ['note'],
   prepare: ({ user }, request, { existing, find }) => ({
     ...request,

@@ -8,6 +8,7 @@ import { unreturnedOf, valueReturnLines } from '../../../domain/purchasing/retur
 import { conflict, conflictInField } from '../../../domain/refusal.js';
 import { hasWordsOf, searchable } from '../../../domain/search.js';
 import { fromBase } from '../../../domain/units.js';
+import { inHeader } from '../documents/filters.js';
 import { badLine, completeLines, ledgerLine } from '../documents/lines.js';
 import { documentOf, requireDocument } from '../documents/rows.js';
 import { post } from '../ledger/post.js';
@@ -29,7 +30,7 @@ function matchToReceipt({ company }, document, { find }) {
     if (!units)
       throw badLine(index, 'productId', `${find('products', line.productId).name} is not on the receipt`);
     // The receipt's own factor holds, even if the product's has changed since.
-    return { ...line, factor: units.get(line.unitId)?.factor };
+    return { ...line, factor: units.get(line.unitId)?.factor ?? line.factor };
   });
   const received = receipt.postedAt && unreturnedOf(receipt, []);
   function unitCostOf({ productId, factor }) {
@@ -128,7 +129,8 @@ async function sendBack(context, document) {
 
 export const purchaseReturns = {
   ...purchaseReturn,
-  filters: { receiptId: id, supplierId: id, warehouseId: id, productId: id },
+  filters: { receiptId: id, supplierId: id, warehouseId: id, productId: id, invoiceId: id },
+  conditions: inHeader('invoiceId'),
   searchedBy: ['reason'],
   prepare: matchToReceipt,
   actions: {
