@@ -7,7 +7,7 @@ export const FORMAT = { format: choice(['json', 'csv']).describe('csv gives ever
 const fieldsOf = (filter) =>
   ({ period: DATE_RANGE, asOf: { asOf: date, to: date } })[filter] ?? { [filter]: id };
 
-/** The route of a report. `read(context, query)` gives `{rows, totals, charts}`; docs/reports.md has the rest. */
+/** The route of a report. `read(context, query)` gives `{rows, totals, charts}`; docs/extending.md has the rest. */
 export const reportRoute = (report, read) => ({
   method: 'get',
   path: `/reports/${report.name}`,

@@ -1,4 +1,4 @@
-// Takes a document from one status to the next, once. docs/architecture.md describes a document `type`.
+// Takes a document from one status to the next, once. docs/extending.md describes a document `type`.
 import { ENTITIES } from '../../../domain/references.js';
 import { conflict } from '../../../domain/refusal.js';
 import { spelled } from '../../../domain/words.js';

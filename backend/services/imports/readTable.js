@@ -38,7 +38,7 @@ function sheetWithHeader(sheets, columns) {
 /**
  * The one reader of CSV and XLSX files. Gives `{row, ...fields}` for each filled row under the header, or refuses the
  * file and lists its bad cells. A blank cell is null, and a column that the file lacks is left out.
- * docs/importing.md describes `columns`.
+ * docs/extending.md describes `columns`.
  */
 export function readTable(bytes, columns, { timeZone, mostRows = LIMITS.importRows, warn = () => {} } = {}) {
   // One row past the limit is enough to refuse the file.

@@ -1,4 +1,4 @@
-// List, read, create, change and delete for every master list. docs/architecture.md describes a `master`.
+// List, read, create, change and delete for every master list. docs/extending.md describes a `master`.
 import { randomUUID } from 'node:crypto';
 import { ENTITIES } from '../../../domain/references.js';
 import { conflict, conflictInField, notFound } from '../../../domain/refusal.js';

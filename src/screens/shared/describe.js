@@ -1,4 +1,4 @@
-// Turns an entity's description into its screens. docs/architecture.md lists what a description may hold.
+// Turns an entity's description into its screens. docs/extending.md lists what a description may hold.
 import { ENTITIES } from '../../../domain/references';
 import { capitalized, statusLabel } from '../../../domain/words';
 import { shownStatus } from '../../components/document/DocumentBody';
