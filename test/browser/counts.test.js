@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
 import { startBrowser } from '../support/browser.js';
-import { Company } from '../support/company.js';
+import { companyWithProduct } from '../support/company.js';
 import { countOfItems, findLine, isAt, keyIn } from '../support/counting.js';
 import { appIsKept } from '../support/network.js';
 import { startServer } from '../support/server.js';
@@ -11,8 +11,7 @@ const server = await startServer();
 const open = await startBrowser(server);
 
 test('acceptance 7: the system shows 10, the count is 8, and finalizing posts −2 at the average cost', async () => {
-  const company = await Company.open(server);
-  const product = await company.product('A');
+  const [company, product] = await companyWithProduct(server);
   await company.opening(product, 10, 5);
   const phone = await open({ as: await company.member('warehouse') });
   await phone.menu('Stock', 'Stock counts');

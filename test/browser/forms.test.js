@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { startBrowser } from '../support/browser.js';
-import { Company } from '../support/company.js';
+import { Company, companyWithProduct } from '../support/company.js';
 import { startServer } from '../support/server.js';
 
 const server = await startServer();
@@ -31,8 +31,7 @@ test('each refusal brings the first fault into view', async () => {
 });
 
 test('a posted delivery note leads on to its shipment', async () => {
-  const company = await Company.open(server);
-  const product = await company.product('A');
+  const [company, product] = await companyWithProduct(server);
   await company.opening(product, 5, 1);
   const note = await company.deliver(product, 2);
   await company.post('/vehicles', { plate: 'B 123' });

@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
 import { startBrowser } from '../support/browser.js';
-import { Company } from '../support/company.js';
-import { rowsOfCsv } from '../support/csv.js';
+import { Company, companyWithProduct } from '../support/company.js';
 import { startServer } from '../support/server.js';
+import { rowsOfCsv } from '../support/spreadsheets.js';
 
 const server = await startServer();
 const open = await startBrowser(server);
@@ -107,8 +107,7 @@ test('a PDF and a CSV hold every row past the first page, and markup in a name s
 });
 
 test('the journal narrows to a source or an account, and shares what it shows', async () => {
-  const company = await Company.open(server);
-  const product = await company.product('A');
+  const [company, product] = await companyWithProduct(server);
   const opening = await company.opening(product, 10, 5, { date: company.day(-40) });
   const delivery = await company.deliver(product, 2);
   const phone = await open({ as: company, screen: 'journal' });

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { startPostgres } from '../../scripts/lib/postgres.js';
 import { Client } from '../support/client.js';
-import { Company } from '../support/company.js';
+import { companyWithProduct } from '../support/company.js';
 import { spawnServer } from '../support/process.js';
 import { Rush } from '../support/rush.js';
 
@@ -12,8 +12,7 @@ const servers = await Promise.all([1, 2].map(() => spawnServer({ DATABASE_URL: p
 after(() => Promise.all(servers.map((server) => server.stop())).then(postgres.stop));
 
 test('two API processes that race for the same stock and numbers neither oversell nor leave a gap', async () => {
-  const company = await Company.open(servers[0]);
-  const product = await company.product('A');
+  const [company, product] = await companyWithProduct(servers[0]);
   await company.opening(product, 25, 1);
   const drafts = await Promise.all(
     Array.from({ length: 40 }, () =>

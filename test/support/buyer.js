@@ -1,3 +1,4 @@
+import { race } from './client.js';
 import { Company } from './company.js';
 
 /** A company that buys the product A from the supplier Mill, on 30 days' terms. */
@@ -38,11 +39,7 @@ export class Buyer extends Company {
   /** What is open on each invoice, oldest first. */
   openBalances = async () => (await this.all('/supplier-invoices')).map(({ balance }) => balance);
 
-  /** Posts drafts all at once, and gives the replies with the successes first. */
-  async race(entity, drafts, action = 'post') {
-    const replies = await Promise.all(
-      drafts.map(({ id }) => this.send('POST', `/${entity}/${id}/${action}`)),
-    );
-    return replies.sort((a, b) => a.status - b.status);
-  }
+  /** Takes one action on several drafts at once. */
+  race = (entity, drafts, action = 'post') =>
+    race(drafts.map(({ id }) => this.send('POST', `/${entity}/${id}/${action}`)));
 }

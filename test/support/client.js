@@ -62,3 +62,6 @@ export class Client {
     return document;
   }
 }
+
+/** The replies to requests that were sent at once, with the successes first. */
+export const race = async (requests) => (await Promise.all(requests)).sort((a, b) => a.status - b.status);

@@ -120,3 +120,9 @@ export class Company extends Client {
     );
   }
 }
+
+/** Gives `[company, product]`: a new company and its product A. */
+export async function companyWithProduct(server, settings) {
+  const company = await Company.open(server, settings);
+  return [company, await company.product('A')];
+}

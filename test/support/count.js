@@ -1,5 +1,5 @@
 import { mock } from 'node:test';
-import { Company } from './company.js';
+import { companyWithProduct } from './company.js';
 
 /** Stops the clock of this process, the server's included. Gives `later()`, which moves it on and gives the time. */
 export function stopClock() {
@@ -39,8 +39,7 @@ export class Count {
 
 /** A company that has held `qty` of A at 5.00 for a week, and has just opened a count. */
 export async function countOf(server, qty, fields) {
-  const company = await Company.open(server);
-  const product = await company.product('A');
+  const [company, product] = await companyWithProduct(server);
   await company.opening(product, qty, 5, { date: company.day(-7) });
   return { company, product, count: await Count.open(company, fields) };
 }

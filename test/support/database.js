@@ -23,7 +23,7 @@ async function inMemory() {
 }
 
 /** A new database on a PostgreSQL server, as `{url, drop}`. */
-export async function scratchPostgres(serverUrl) {
+async function scratchPostgres(serverUrl) {
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   async function asAdmin(statement) {
     const { db, close } = connectPostgres(serverUrl);

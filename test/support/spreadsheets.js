@@ -1,6 +1,10 @@
 import AdmZip from 'adm-zip';
+import Papa from 'papaparse';
 
 export const csv = (...lines) => Buffer.from(`${lines.join('\n')}\n`);
+
+/** The rows of a CSV file, each by its headings. */
+export const rowsOfCsv = (text) => Papa.parse(text, { header: true, skipEmptyLines: true }).data;
 
 const RELATIONSHIPS = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
 

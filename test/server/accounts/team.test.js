@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { todayIn } from '../../../domain/dates.js';
-import { Company } from '../../support/company.js';
+import { Company, companyWithProduct } from '../../support/company.js';
 import { newEmail, startServer } from '../../support/server.js';
 
 const server = await startServer();
@@ -97,8 +97,7 @@ test('a change of settings keeps what it omits, and refuses bad values and a sta
 });
 
 test('today follows the company’s time zone', async () => {
-  const company = await Company.open(server);
-  const product = await company.product('A');
+  const [company, product] = await companyWithProduct(server);
   for (const timeZone of ['Pacific/Pago_Pago', 'Pacific/Kiritimati']) {
     await company.put('/company', { timeZone });
     assert.equal((await company.opening(product, 1, 1)).date, todayIn(timeZone));

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { Company } from '../../support/company.js';
-import { rowsOfCsv } from '../../support/csv.js';
+import { Company, companyWithProduct } from '../../support/company.js';
 import { startServer } from '../../support/server.js';
+import { rowsOfCsv } from '../../support/spreadsheets.js';
 
 const server = await startServer();
 
@@ -26,8 +26,7 @@ test('a CSV is marked as UTF-8, and names that look like formulas stay text', as
 });
 
 test('a negative figure stays a number', async () => {
-  const company = await Company.open(server);
-  const product = await company.product('A');
+  const [company, product] = await companyWithProduct(server);
   const yesterday = { date: company.day(-1) };
   const order = await company.order([{ product, qty: 3, price: '2.50' }], yesterday);
   await company.reverse('goods-receipts', await company.receive(order, [{ qty: 3 }], yesterday));
@@ -36,8 +35,7 @@ test('a negative figure stays a number', async () => {
 });
 
 test('the journal filters by date, account and source, and its CSV holds every line, oldest first', async () => {
-  const company = await Company.open(server);
-  const product = await company.product('A');
+  const [company, product] = await companyWithProduct(server);
   const opening = await company.opening(product, 10, 5, { date: company.day(-2) });
   const delivery = await company.deliver(product, 2, { date: company.day(-1) });
   const receipt = await company.buy(product, 1, 7);

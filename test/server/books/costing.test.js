@@ -1,17 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { Company } from '../../support/company.js';
+import { Company, companyWithProduct } from '../../support/company.js';
 import { startServer } from '../../support/server.js';
 
 const server = await startServer();
 
-async function companyWithProduct(settings) {
-  const company = await Company.open(server, settings);
-  return [company, await company.product('A')];
-}
-
 test('opening stock of 10 @ 5 is worth 50.00, against the adjustment account', async () => {
-  const [company, product] = await companyWithProduct();
+  const [company, product] = await companyWithProduct(server);
   const opening = await company.opening(product, 10, '5.00');
   assert.deepEqual(await company.stockOf(product), { qty: '10', value: '50.00' });
   assert.deepEqual(await company.entryOf(opening), ['Dr inventory 50.00', 'Cr adjustment 50.00']);
@@ -19,7 +14,7 @@ test('opening stock of 10 @ 5 is worth 50.00, against the adjustment account', a
 });
 
 test('receiving 10 @ 7 onto 10 @ 5 moves the average to 6.00', async () => {
-  const [company, product] = await companyWithProduct();
+  const [company, product] = await companyWithProduct(server);
   await company.opening(product, 10, 5);
   await company.buy(product, 10, 7);
   const [balance] = await company.all('/stock-balances');
@@ -27,7 +22,7 @@ test('receiving 10 @ 7 onto 10 @ 5 moves the average to 6.00', async () => {
 });
 
 test('3 units worth 10.00 leave at 3.33, 3.34 and 3.33', async () => {
-  const [company, product] = await companyWithProduct();
+  const [company, product] = await companyWithProduct(server);
   await company.opening(product, 3, '3.333333');
   for (const cost of ['3.33', '3.34', '3.33']) {
     assert.deepEqual(await company.entryOf(await company.deliver(product, 1)), [
@@ -44,14 +39,14 @@ test('amounts have the decimals of the currency, and halves round away from zero
     ['USD', '1.005', '1.01'],
     ['KWD', '1.0005', '1.001'],
   ]) {
-    const [company, product] = await companyWithProduct({ currency });
+    const [company, product] = await companyWithProduct(server, { currency });
     await company.opening(product, 1, unitCost);
     assert.equal((await company.stockOf(product)).value, value);
   }
 });
 
 test('figures too long for a float stay exact', async () => {
-  const [company, product] = await companyWithProduct();
+  const [company, product] = await companyWithProduct(server);
   await company.opening(product, '999999999999.999999', '123456.654321');
   await company.deliver(product, '0.000001');
   assert.deepEqual(await company.stockOf(product), {
@@ -62,7 +57,7 @@ test('figures too long for a float stay exact', async () => {
 });
 
 test('a delivery of 6 from 5 is refused, points at its line and leaves nothing behind', async () => {
-  const [company, product] = await companyWithProduct();
+  const [company, product] = await companyWithProduct(server);
   await company.opening(product, 5, 1);
   const refusal = await company.unpostable('delivery-notes', [{ product, qty: 6 }], { customerName: 'Shop' });
   assert.equal(refusal.message, 'Insufficient stock of A in W1 (available 5)');
@@ -72,7 +67,7 @@ test('a delivery of 6 from 5 is refused, points at its line and leaves nothing b
 });
 
 test('outgoing lines post first and must fit the stock held before the document', async () => {
-  const [company, product] = await companyWithProduct();
+  const [company, product] = await companyWithProduct(server);
   await company.opening(product, 10, 700);
   const bringIn = { product, qty: 10, unitCost: 7 };
   const refusal = await company.unpostable('adjustments', [bringIn, { product, qty: -11 }]);
@@ -89,7 +84,7 @@ test('outgoing lines post first and must fit the stock held before the document'
 });
 
 test('a gain with no cost takes the average held before the document', async () => {
-  const [company, product] = await companyWithProduct();
+  const [company, product] = await companyWithProduct(server);
   await company.opening(product, 3, '3.333333');
   await company.adjust([
     { product, qty: -3 },
@@ -100,7 +95,7 @@ test('a gain with no cost takes the average held before the document', async () 
 });
 
 test('with no stock, a gain takes the last standing incoming move: this warehouse first, then any', async () => {
-  const [company, product] = await companyWithProduct();
+  const [company, product] = await companyWithProduct(server);
   const refusal = await company.unpostable('adjustments', [{ product, qty: 1 }]);
   assert.deepEqual([refusal.code, Object.keys(refusal.fields)], ['cost_needed', ['lines.0.unitCost']]);
 
@@ -117,7 +112,7 @@ test('with no stock, a gain takes the last standing incoming move: this warehous
 });
 
 test('a document that moves no value has moves but no entry', async () => {
-  const [company, product] = await companyWithProduct();
+  const [company, product] = await companyWithProduct(server);
   const gift = await company.opening(product, 4, 0);
   assert.equal((await company.all(`/stock-moves?sourceId=${gift.id}`)).length, 1);
   assert.deepEqual(await company.entryOf(gift), []);
@@ -134,7 +129,7 @@ test('a line keeps its unit and factor, and its cost is per that unit', async ()
 });
 
 test('outgoing goods use up the oldest layers, whatever the order of posting', async () => {
-  const [company, product] = await companyWithProduct();
+  const [company, product] = await companyWithProduct(server);
   for (const age of [-5, -20, -10]) await company.opening(product, 10, 1, { date: company.day(age) });
   await company.deliver(product, 13);
   const moves = await company.all(`/stock-moves?productId=${product.id}`, 2);
@@ -152,7 +147,7 @@ test('outgoing goods use up the oldest layers, whatever the order of posting', a
 });
 
 test('a preview shows the moves and entry that posting would make, and writes nothing', async () => {
-  const [company, product] = await companyWithProduct();
+  const [company, product] = await companyWithProduct(server);
   await company.opening(product, 10, 5);
   const draft = await company.draft('adjustments', [{ product, qty: -2 }]);
   const { moves, entries } = await company.post(`/adjustments/${draft.id}/post/preview`);

@@ -1,15 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { Company } from '../../support/company.js';
+import { companyWithProduct } from '../../support/company.js';
 import { Count } from '../../support/count.js';
 import { startServer } from '../../support/server.js';
 
 const server = await startServer();
-
-async function companyWithProduct(settings) {
-  const company = await Company.open(server, settings);
-  return [company, await company.product('A')];
-}
 
 test('today, and the year in a number, follow the company’s time zone', async (t) => {
   t.mock.timers.enable({ apis: ['Date'], now: new Date('2025-12-31T12:00:00Z') });
@@ -17,7 +12,7 @@ test('today, and the year in a number, follow the company’s time zone', async 
     ['Pacific/Kiritimati', '2026-01-01', 'ADJ-2026-0001'],
     ['Pacific/Pago_Pago', '2025-12-31', 'ADJ-2025-0001'],
   ]) {
-    const [company, product] = await companyWithProduct({ timeZone });
+    const [company, product] = await companyWithProduct(server, { timeZone });
     const opening = await company.opening(product, 1, 1);
     const [entry] = await company.all(`/journal-entries?from=${date}&to=${date}`);
     assert.deepEqual([opening.date, opening.number, entry.sourceNumber], [date, number, number]);
@@ -25,7 +20,7 @@ test('today, and the year in a number, follow the company’s time zone', async 
 });
 
 test('a document is numbered as it leaves draft, in the year of its date', async () => {
-  const [company, product] = await companyWithProduct();
+  const [company, product] = await companyWithProduct(server);
   const draft = await company.draft('adjustments', [{ product, qty: 1, unitCost: 1 }], {
     date: '2020-06-01',
   });
@@ -36,7 +31,7 @@ test('a document is numbered as it leaves draft, in the year of its date', async
 });
 
 test('nothing posts in the future, or on or before the lock date', async () => {
-  const [company, product] = await companyWithProduct();
+  const [company, product] = await companyWithProduct(server);
   const lines = [{ product, qty: 1, unitCost: 1 }];
   await company.put('/company', { lockDate: company.day(-3) });
   assert.equal(
@@ -51,7 +46,7 @@ test('nothing posts in the future, or on or before the lock date', async () => {
 });
 
 test('a back-dated delivery is refused if any day since would end short, and the refusal names that day', async () => {
-  const [company, product] = await companyWithProduct();
+  const [company, product] = await companyWithProduct(server);
   await company.opening(product, 10, 1, { date: company.day(-9) });
   await company.deliver(product, 8, { date: company.day(-5) });
   await company.opening(product, 10, 1, { date: company.day(-2) });
@@ -68,7 +63,7 @@ test('back-dating may not take more value than a past day had, nor leave value w
     [100, 5],
     [0, 10],
   ]) {
-    const [company, product] = await companyWithProduct();
+    const [company, product] = await companyWithProduct(server);
     await company.opening(product, 10, 1, { date: company.day(-9) });
     await company.opening(product, 10, laterCost);
     const refusal = await company.unpostable('adjustments', [{ product, qty: -qty }], {
@@ -79,7 +74,7 @@ test('back-dating may not take more value than a past day had, nor leave value w
 });
 
 test('back-dating may not empty a shelf before it was filled', async () => {
-  const [company, product] = await companyWithProduct();
+  const [company, product] = await companyWithProduct(server);
   const { id: shelfId } = await company.shelf('A-1');
   await company.opening(product, 10, 1, { date: company.day(-9) });
   await company.adjust([{ product, shelfId, qty: 5 }]);
@@ -90,7 +85,7 @@ test('back-dating may not empty a shelf before it was filled', async () => {
 });
 
 test('costing follows the order of posting, so a back-dated receipt changes no earlier cost', async () => {
-  const [company, product] = await companyWithProduct();
+  const [company, product] = await companyWithProduct(server);
   await company.opening(product, 10, 5, { date: company.day(-9) });
   const note = await company.deliver(product, 2, { date: company.day(-3) });
   await company.buy(product, 10, 7, { date: company.day(-6) });
@@ -101,7 +96,7 @@ test('costing follows the order of posting, so a back-dated receipt changes no e
 
 test('moving the time zone west never dates a reversal before its original', async (t) => {
   t.mock.timers.enable({ apis: ['Date'], now: new Date('2026-03-10T03:00:00Z') });
-  const [company, product] = await companyWithProduct({ timeZone: 'UTC' });
+  const [company, product] = await companyWithProduct(server, { timeZone: 'UTC' });
   await company.opening(product, 10, 5);
   const note = await company.deliver(product, 1);
   await company.put('/company', { timeZone: 'America/Chicago' });
@@ -111,7 +106,7 @@ test('moving the time zone west never dates a reversal before its original', asy
 
 test('a change of time zone waits for open counts, and leaves the figures of closed ones alone', async (t) => {
   t.mock.timers.enable({ apis: ['Date'], now: new Date('2026-03-10T03:00:00Z') });
-  const [company, product] = await companyWithProduct({ timeZone: 'America/Chicago' });
+  const [company, product] = await companyWithProduct(server, { timeZone: 'America/Chicago' });
   await company.opening(product, 10, 5);
   const count = await Count.open(company);
   await count.enter(product, 9);

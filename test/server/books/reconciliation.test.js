@@ -1,14 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { sql } from 'kysely';
-import { Company } from '../../support/company.js';
+import { companyWithProduct } from '../../support/company.js';
 import { startServer } from '../../support/server.js';
 
 const server = await startServer();
 
 async function tradingCompany() {
-  const company = await Company.open(server);
-  const product = await company.product('A');
+  const [company, product] = await companyWithProduct(server);
   await company.opening(product, 10, 5, { date: company.day(-5) });
   await company.buy(product, 10, 7);
   await company.deliver(product, 1);

@@ -1,13 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { Company } from '../../support/company.js';
+import { companyWithProduct } from '../../support/company.js';
 import { startServer } from '../../support/server.js';
 
 const server = await startServer();
 
 async function openingTenAtFive() {
-  const company = await Company.open(server);
-  const product = await company.product('A');
+  const [company, product] = await companyWithProduct(server);
   return { company, product, opening: await company.opening(product, 10, 5, { date: company.day(-40) }) };
 }
 

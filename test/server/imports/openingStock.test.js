@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { Company } from '../../support/company.js';
+import { companyWithProduct } from '../../support/company.js';
 import { startServer } from '../../support/server.js';
 import { csv } from '../../support/spreadsheets.js';
 
@@ -9,13 +9,8 @@ const server = await startServer();
 const PATH = '/imports/opening-stock';
 const stockFile = (...lines) => csv('product code,warehouse,shelf,quantity,unit cost', ...lines);
 
-async function companyWithProduct() {
-  const company = await Company.open(server);
-  return [company, await company.product('A')];
-}
-
 test('opening stock becomes a draft for each warehouse, which posts to the value shown', async () => {
-  const [company, product] = await companyWithProduct();
+  const [company, product] = await companyWithProduct(server);
   const file = stockFile(
     'a,w1,A-1,10,5',
     'A,W1,a-1,3,0.335',
@@ -41,7 +36,7 @@ test('opening stock becomes a draft for each warehouse, which posts to the value
 });
 
 test('a dry run leaves no draft, warehouse or shelf', async () => {
-  const [company] = await companyWithProduct();
+  const [company] = await companyWithProduct(server);
   const { value, adjustmentIds } = await company.post(`${PATH}?dryRun=true`, stockFile('A,Shop,B,2,7'));
   assert.deepEqual([value, adjustmentIds], ['14.00', []]);
   const lists = await Promise.all(
@@ -54,7 +49,7 @@ test('a dry run leaves no draft, warehouse or shelf', async () => {
 });
 
 test('unknown products, services, missing costs and negative stock are named by cell', async () => {
-  const [company] = await companyWithProduct();
+  const [company] = await companyWithProduct(server);
   await company.product('Freight', { type: 'service' });
   const badCells = async (...lines) =>
     (await company.refused(422, `POST ${PATH}`, stockFile(...lines))).fields;
@@ -68,7 +63,7 @@ test('unknown products, services, missing costs and negative stock are named by 
 });
 
 test('a file sent again, at once or after posting, gives the same draft', async () => {
-  const [company, product] = await companyWithProduct();
+  const [company, product] = await companyWithProduct(server);
   const send = async () => (await company.post(PATH, stockFile('A,W1,,10,5.00', 'A,W1,B,1,5'))).adjustmentIds;
   const [first, second] = await Promise.all([send(), send()]);
   await company.post(`/adjustments/${first[0]}/post`);
@@ -78,7 +73,7 @@ test('a file sent again, at once or after posting, gives the same draft', async 
 });
 
 test('a file whose draft was deleted or reversed can be imported anew', async () => {
-  const [company, product] = await companyWithProduct();
+  const [company, product] = await companyWithProduct(server);
   const send = async () => (await company.post(PATH, stockFile('A,W1,,10,5'))).adjustmentIds[0];
   await company.delete(`/adjustments/${await send()}`);
   await company.reverse('adjustments', await company.post(`/adjustments/${await send()}/post`));
@@ -87,7 +82,7 @@ test('a file whose draft was deleted or reversed can be imported anew', async ()
 });
 
 test('a corrected file warns that its products already have opening stock', async () => {
-  const [company] = await companyWithProduct();
+  const [company] = await companyWithProduct(server);
   await company.post(PATH, stockFile('A,W1,,10,5'));
   const { warnings } = await company.post(`${PATH}?dryRun=true`, stockFile('A,W1,,12,5'));
   assert.deepEqual(warnings, [
@@ -96,7 +91,7 @@ test('a corrected file warns that its products already have opening stock', asyn
 });
 
 test('a storekeeper imports stock, but cannot add warehouses or shelves that way', async () => {
-  const [company] = await companyWithProduct();
+  const [company] = await companyWithProduct(server);
   const storekeeper = await company.member('warehouse');
   assert.equal((await storekeeper.post(PATH, stockFile('A,W1,,1,1'))).created, 1);
   const { message } = await storekeeper.refused(403, `POST ${PATH}`, stockFile('A,Shop,,1,1'));
@@ -105,7 +100,7 @@ test('a storekeeper imports stock, but cannot add warehouses or shelves that way
 });
 
 test('a warehouse with more lines than a document holds gets several drafts', async () => {
-  const [company] = await companyWithProduct();
+  const [company] = await companyWithProduct(server);
   await company.post(PATH, stockFile('A,W1,,1,1\n'.repeat(10_001)));
   const drafts = await company.all('/adjustments?lines=false');
   assert.deepEqual(

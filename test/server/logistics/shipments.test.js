@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { race } from '../../support/client.js';
 import { Company } from '../../support/company.js';
 import { startServer } from '../../support/server.js';
 
@@ -110,7 +111,6 @@ test('a vehicle in maintenance can be planned for, but does not leave', async ()
 
 test('two shipments that race for one vehicle, or for one note, leave one winner and one refusal', async () => {
   const { company, note, ship, planFor } = await depot();
-  const race = async (requests) => (await Promise.all(requests)).sort((a, b) => a.status - b.status);
   const plan = planFor([await note()]);
   const [planned, unplanned] = await race(
     [plan, plan].map((body) => company.send('POST', '/shipments', body)),

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { Bakery } from '../../support/bakery.js';
-import { rowsOfCsv } from '../../support/csv.js';
 import { inMinutes, Plant } from '../../support/plant.js';
 import { startServer } from '../../support/server.js';
+import { rowsOfCsv } from '../../support/spreadsheets.js';
 
 const server = await startServer();
 

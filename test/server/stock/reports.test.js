@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { amountText, sum } from '../../../domain/decimal.js';
-import { Company } from '../../support/company.js';
+import { Company, companyWithProduct } from '../../support/company.js';
 import { startServer } from '../../support/server.js';
 
 const server = await startServer();
@@ -112,8 +112,7 @@ test('a move between shelves is neither in nor out, and travel does not make sto
 // At any hour, one of these two is on another day than UTC.
 for (const timeZone of ['Pacific/Kiritimati', 'Pacific/Pago_Pago']) {
   test(`ages of exactly 30, 31, 60, 61, 90 and 91 days fall on the right side in ${timeZone}`, async () => {
-    const company = await Company.open(server, { timeZone });
-    const product = await company.product('A');
+    const [company, product] = await companyWithProduct(server, { timeZone });
     const qtyByAge = [
       [91, 64],
       [90, 32],
@@ -137,8 +136,7 @@ for (const timeZone of ['Pacific/Kiritimati', 'Pacific/Pago_Pago']) {
 }
 
 test('the ages share out a value that does not divide evenly, to the cent', async () => {
-  const company = await Company.open(server);
-  const product = await company.product('A');
+  const [company, product] = await companyWithProduct(server);
   for (const [age, cost] of [
     [100, 3],
     [70, 3],

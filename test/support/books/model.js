@@ -1,6 +1,6 @@
 // The books kept the slow, obvious way, sharing no code with the server: a list of moves, summed when needed.
 // Quantities are whole units and values are cents. Days count back from 0, which is today.
-export class Refused extends Error {}
+class Refused extends Error {}
 
 export function refuseIf(condition, reason) {
   if (condition) throw new Refused(reason);
