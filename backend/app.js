@@ -12,7 +12,8 @@ import { describeRoutes } from './routes/shared/openapi.js';
 
 // Whatever the Content-Type says: a body that was quietly ignored would make a PUT change nothing.
 const bodyOptions = { limit: LIMITS.requestBytes, type: () => true };
-const [readJson, readFile] = [express.json(bodyOptions), express.raw(bodyOptions)];
+const readJson = express.json(bodyOptions);
+const readFile = express.raw(bodyOptions);
 
 const contentSecurityPolicy = {
   directives: {

@@ -26,7 +26,8 @@ export async function serve(database, settings, mailer = createMailer(settings))
     // A connection that is kept alive would otherwise go on bringing requests.
     const closeIdle = setInterval(() => server.closeIdleConnections(), 20);
     await once(server.close(), 'close');
-    [cutOff, closeIdle].forEach(clearTimeout);
+    clearTimeout(cutOff);
+    clearInterval(closeIdle);
     await database.close();
   }
   return { port: server.address().port, runtime, stop };

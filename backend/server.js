@@ -14,7 +14,8 @@ const COMMANDS = new Map(Object.entries({ start, backup: backupCommand, restore:
 
 try {
   const { values, positionals } = parseArgs({ strict: false });
-  const [{ replace, help, ...unknown }, [name = 'start', file]] = [values, positionals];
+  const { replace, help, ...unknown } = values;
+  const [name = 'start', file] = positionals;
   if (!COMMANDS.has(name) || Object.keys(unknown).length) throw new StartupError(USAGE);
   if (help) console.log(USAGE);
   else await COMMANDS.get(name)(readSettings(), { file, replace: replace === true });

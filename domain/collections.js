@@ -16,5 +16,10 @@ export const unique = (items) => [...new Set(items)];
 /** The position of the first item whose key an earlier item has, or -1. */
 export function firstRepeat(items, keyOf) {
   const seen = new Set();
-  return items.findIndex((item) => seen.size === seen.add(keyOf(item)).size);
+  for (const [index, item] of items.entries()) {
+    const key = keyOf(item);
+    if (seen.has(key)) return index;
+    seen.add(key);
+  }
+  return -1;
 }

@@ -35,7 +35,8 @@ export function readTyped(line, typed) {
  */
 export function splitScan(list, text) {
   for (let start = 0; start <= text.length - SHORTEST_KNOWN_BARCODE; start += 1) {
-    const [figure, code] = [text.slice(0, start), text.slice(start)];
+    const figure = text.slice(0, start);
+    const code = text.slice(start);
     // Some scanners put a zero before a UPC, which must not count the line on screen as empty.
     const isFigure = typedDecimal(figure) && !PADDED_UPC.test(text);
     if (list.withCode('barcode', code).length) return { figure: isFigure ? figure : '', code };
@@ -45,8 +46,10 @@ export function splitScan(list, text) {
 }
 
 // A UPC is an EAN-13 less its leading zero, and cameras differ in which they report.
-const spellingsOf = (code) =>
-  PADDED_UPC.test(code) ? [code, code.slice(1)] : PADDED_UPC.test(`0${code}`) ? [code, `0${code}`] : [code];
+function spellingsOf(code) {
+  if (PADDED_UPC.test(code)) return [code, code.slice(1)];
+  return PADDED_UPC.test(`0${code}`) ? [code, `0${code}`] : [code];
+}
 
 const firstUncounted = (list, keys) => keys.find((key) => !isCounted(list.line(key))) ?? keys[0];
 

@@ -8,7 +8,10 @@ const MOST_LISTED = 1000;
  */
 export function refuseBadCells(badCells) {
   const found = [];
-  for (const cell of badCells) if (found.push(cell) === MOST_LISTED) break;
+  for (const cell of badCells) {
+    found.push(cell);
+    if (found.length === MOST_LISTED) break;
+  }
   if (!found.length) return;
   found.sort((a, b) => a.row - b.row);
 

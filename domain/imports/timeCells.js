@@ -36,7 +36,8 @@ function dayReadings(text) {
   if (monthNamed(second)) return certain(dayAt(third, monthNamed(second), first));
   // 26-03-04 may as well start with its year.
   if (third.length < 4 && text.includes('-')) return {};
-  const [dayFirst, monthFirst] = [dayAt(third, second, first), dayAt(third, first, second)];
+  const dayFirst = dayAt(third, second, first);
+  const monthFirst = dayAt(third, first, second);
   return text.includes('.') ? certain(dayFirst) : { dayFirst, monthFirst };
 }
 
@@ -61,7 +62,8 @@ function clockOf(timeZone) {
   const offsetsByDay = new Map();
   return (day, sinceMidnight) => {
     if (!offsetsByDay.has(day)) offsetsByDay.set(day, unique([day - DAY, day + 2 * DAY].map(offsetAt)));
-    const [offsets, shown] = [offsetsByDay.get(day), day + sinceMidnight];
+    const offsets = offsetsByDay.get(day);
+    const shown = day + sinceMidnight;
     return offsets
       .filter((offset) => offsets.length === 1 || offsetAt(shown - offset) === offset)
       .map((offset) => shown - offset);

@@ -13,7 +13,8 @@ function steadyStretches(timeZone, start, end) {
   let current = { start: -Infinity, offset: offsetAt(start) };
   for (let time = start; time < end; time += DAY) {
     if (offsetAt(time + DAY) === current.offset) continue;
-    let [before, change] = [time, time + DAY];
+    let before = time;
+    let change = time + DAY;
     while (change - before > 1) {
       const middle = Math.floor((before + change) / 2);
       if (offsetAt(middle) === current.offset) before = middle;

@@ -41,8 +41,17 @@ export const MATERIALS = [
 ];
 
 const made = ([code, name, cost, price, weightKg, machine], per100) => ({
-  ...{ code, name, cost, price, weightKg, machine, per100 },
-  ...{ category: 'Finished goods', unit: 'pc', reorderLevel: 240, shelf: 'C-1' },
+  code,
+  name,
+  cost,
+  price,
+  weightKg,
+  machine,
+  per100,
+  category: 'Finished goods',
+  unit: 'pc',
+  reorderLevel: 240,
+  shelf: 'C-1',
 });
 
 /** `per100` is the recipe for a hundred pieces. */

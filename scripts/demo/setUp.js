@@ -51,7 +51,12 @@ export async function setUp(office) {
   await office.create('vehicles', { plate: 'LP 0871', capacityKg: 600, status: 'maintenance' });
 
   return {
-    ...{ units, categories, factory, depot, products, freight: freight.id },
+    units,
+    categories,
+    factory,
+    depot,
+    products,
+    freight: freight.id,
     suppliers: Object.values(
       await idsOf('suppliers', allOf(SUPPLIERS, 'name'), (_name, index) => SUPPLIERS[index]),
     ),

@@ -22,12 +22,10 @@ function owner() {
 
 /** A throwaway PostgreSQL server on loopback, with default settings. `control` runs pg_ctl on it. */
 export async function startPostgres() {
-  const [programs, folder, port, user] = [
-    findPostgres(),
-    mkdtempSync(join(tmpdir(), 'postgres-')),
-    await freePort(),
-    owner(),
-  ];
+  const programs = findPostgres();
+  const folder = mkdtempSync(join(tmpdir(), 'postgres-'));
+  const port = await freePort();
+  const user = owner();
   if (user) chownSync(folder, user.uid, user.gid);
   const call = (program, ...args) =>
     execFileSync(join(programs, program), ['-D', join(folder, 'data'), ...args], {

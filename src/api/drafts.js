@@ -34,7 +34,8 @@ export async function whenSent(item, waitMs) {
     const timer = setTimeout(finish, waitMs);
     function finish() {
       clearTimeout(timer);
-      resolve(stops.forEach((stop) => stop()));
+      for (const stop of stops) stop();
+      resolve();
     }
     check();
   });

@@ -29,7 +29,9 @@ export const saveRecord = (entity, record) =>
   );
 
 // An earlier try arrived after all, or someone else got there first.
-const unlessGone = (error) => error.code === 'not_found' || Promise.reject(error);
+function unlessGone(error) {
+  if (error.code !== 'not_found') throw error;
+}
 
 export function deleteRecord(entity, { id, follows }) {
   const unsent = outboxItems().find(({ key }) => key === follows);

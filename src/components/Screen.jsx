@@ -25,13 +25,8 @@ export const Scrolling = ({ children, ...props }) => (
 export function Screen({ read, staleSince = read?.staleSince, scroll = true, footer, children, ...header }) {
   const styles = useStyles();
   const isWaiting = read && read.data === undefined;
-  const body = isWaiting ? (
-    <Waiting read={read} />
-  ) : typeof children === 'function' ? (
-    children(read.data)
-  ) : (
-    children
-  );
+  const content = () => (typeof children === 'function' ? children(read.data) : children);
+  const body = isWaiting ? <Waiting read={read} /> : content();
   return (
     <AboveKeyboard style={styles.frame}>
       <SafeAreaView style={styles.frame}>

@@ -54,7 +54,7 @@ export function DateInput({ value, onChange, mode = 'date', label, style, textSt
         <Text style={textStyle}>{text}</Text>
       </Tappable>
       {open && (
-        <WheelSheet {...{ label, mode }} initial={moment} onPick={pick} onClose={() => setOpen(false)} />
+        <WheelSheet label={label} mode={mode} initial={moment} onPick={pick} onClose={() => setOpen(false)} />
       )}
     </>
   );

@@ -17,7 +17,9 @@ export const useScrollIntoView = () => use(ScrollIntoView);
 
 /** When the keyboard takes its room, this scrolls to the focused field and as much of `roomBelow` it as will fit. */
 export function FieldScrollView({ roomBelow = HINT_ROOM, ...props }) {
-  const [view, content, offset] = [useRef(null), useRef(null), useRef(0)];
+  const view = useRef(null);
+  const content = useRef(null);
+  const offset = useRef(0);
   const viewHeight = useRef(0);
 
   const scrollIntoView = (target, { above, below }) =>

@@ -3,8 +3,11 @@ const GATHER_MS = 50;
 /** Calls `listener` with the keys that other tabs have written or removed. Gives an unsubscribe. */
 export function onStoredElsewhere(listener) {
   const keys = [];
-  const gather = ({ key }) =>
-    key && keys.push(key) === 1 && setTimeout(() => listener(keys.splice(0)), GATHER_MS);
+  function gather({ key }) {
+    if (!key) return;
+    if (!keys.length) setTimeout(() => listener(keys.splice(0)), GATHER_MS);
+    keys.push(key);
+  }
   addEventListener('storage', gather);
   return () => removeEventListener('storage', gather);
 }

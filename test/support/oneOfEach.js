@@ -5,9 +5,11 @@ export async function oneOfEach(company) {
   const records = { warehouses: company.warehouse, units: company.unit };
   const add = async (entity, body) => (records[entity] = await company.post(`/${entity}`, body)).id;
 
-  const [flour, bread] = [await company.product('Flour'), await company.product('Bread')];
+  const flour = await company.product('Flour');
+  const bread = await company.product('Bread');
   const { id: receiptId } = await company.buy(flour, 100, 1);
-  const [warehouseId, productId] = [company.warehouse.id, flour.id];
+  const warehouseId = company.warehouse.id;
+  const productId = flour.id;
   const lines = [{ productId, qty: 1 }];
   records.products = flour;
 

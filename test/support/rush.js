@@ -29,7 +29,10 @@ export class Rush extends Company {
     let isOver = false;
     const keepTrading = async () => {
       for (let turn = 0; !isOver && turn < MOST_TURNS; turn++) {
-        await this.#trade().catch(() => sleep(20, this.failures++));
+        await this.#trade().catch(() => {
+          this.failures++;
+          return sleep(20);
+        });
       }
     };
     const people = Array.from({ length: PEOPLE }, keepTrading);
@@ -41,7 +44,8 @@ export class Rush extends Company {
 
   /** Waits for `count` more of what `tally` counts: confirmed posts, unless told otherwise. */
   async more(count, tally = () => this.confirmed.length) {
-    const [goal, deadline] = [tally() + count, Date.now() + 60_000];
+    const goal = tally() + count;
+    const deadline = Date.now() + 60_000;
     while (tally() < goal) {
       assert.ok(Date.now() < deadline, 'Nothing is happening');
       await sleep(2);

@@ -37,7 +37,8 @@ function rowXml(cells, number, strings) {
  * file stores it.
  */
 export function xlsx(...sheets) {
-  const [zip, strings] = [new AdmZip(), []];
+  const zip = new AdmZip();
+  const strings = [];
   const link = (id, type, target) =>
     `<Relationship Id="${id}" Type="${RELATIONSHIPS}/${type}" Target="${target}"/>`;
   const links = [link('a', 'styles', 'styles.xml'), link('b', 'sharedStrings', 'sharedStrings.xml')];

@@ -74,7 +74,11 @@ function movesFor({ warehouseId }, differences) {
 async function postDifferences(context, count, differences, date) {
   const reason = `Stock count ${count.number}`;
   const lines = differences.map(({ productId, shelfId, difference: qty, baseUnitId: unitId, unitCost }) => ({
-    ...{ productId, shelfId, qty, unitId, unitCost },
+    productId,
+    shelfId,
+    qty,
+    unitId,
+    unitCost,
     factor: '1',
     qtyBase: qty,
   }));

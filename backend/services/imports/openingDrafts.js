@@ -47,7 +47,8 @@ export async function saveOpeningDrafts(context, lines) {
   const drafts = [...draftsOf(lines)];
   const earlier = await earlierOpenings(context, drafts);
   const byContent = groupBy(earlier, contentOf);
-  const [adjustmentIds, saved] = [[], []];
+  const adjustmentIds = [];
+  const saved = [];
   for (const draft of drafts) {
     const twin = byContent.get(contentOf(draft))?.shift();
     const { id } = twin ?? (await createDraft(context, adjustments, adjustments.schema.parse(draft)));

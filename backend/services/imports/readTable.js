@@ -11,7 +11,8 @@ import { invalid } from '../../../domain/refusal.js';
 import { csvSheets } from './files/csv.js';
 import { xlsxSheets } from './files/xlsx.js';
 
-const [ZIP, OLD_OFFICE] = ['504b0304', 'd0cf11e0'];
+const ZIP = '504b0304';
+const OLD_OFFICE = 'd0cf11e0';
 
 function sheetsIn(bytes, wanted) {
   const signature = bytes.toString('hex', 0, 4);
@@ -22,7 +23,8 @@ function sheetsIn(bytes, wanted) {
 }
 
 function sheetWithHeader(sheets, columns) {
-  let [found, closest] = [null, likeliestHeader([], columns)];
+  let found = null;
+  let closest = likeliestHeader([], columns);
   for (const sheet of sheets) {
     const header = likeliestHeader(sheet.rows, columns);
     closest = betterHeader(closest, header);

@@ -61,7 +61,8 @@ async function settle(context, load, { lines: counts, date }) {
   const decimals = context.company.currencyDecimals;
   const settledOn = date ?? context.today;
   const parts = await partsOf(context, load, counts);
-  const [takings, soldCost] = [sum(parts, (part) => part.takings), sum(parts, (part) => part.soldCost)];
+  const takings = sum(parts, (part) => part.takings);
+  const soldCost = sum(parts, (part) => part.soldCost);
   const returned = load.lines.map((line, index) => ({
     ...ledgerLine(load.warehouseId, line, index),
     qty: parts[index].returnedBase,

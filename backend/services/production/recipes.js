@@ -29,7 +29,8 @@ async function checkNoLoop(context, { productId, components }, { existing, find 
   const made = await productsMadeFrom(context, productId, existing?.id);
   const index = components.findIndex((line) => made.has(line.productId));
   if (index < 0) return;
-  const [product, component] = [find('products', productId), find('products', components[index].productId)];
+  const product = find('products', productId);
+  const component = find('products', components[index].productId);
   const through = component === product ? '' : `, and ${component.name} is made from ${product.name}`;
   throw badLine(index, 'productId', `A recipe cannot contain its own product${through}`, 'components');
 }

@@ -7,7 +7,8 @@ import { ledgerLine, prepareStockLines } from '../documents/lines.js';
 import { post } from '../ledger/post.js';
 
 async function postAdjustment(context, document) {
-  const [outgoing, incoming] = [[], []];
+  const outgoing = [];
+  const incoming = [];
   document.lines.forEach((line, index) => {
     const wanted = ledgerLine(document.warehouseId, line, index);
     const value = line.unitCost && valueAtCost(line, context.company.currencyDecimals);

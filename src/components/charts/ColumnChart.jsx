@@ -34,7 +34,8 @@ const themeOf = (colors) => ({
 
 /** A column for each of `points`: `{label}` and a value per series. Tapping one writes out its figures below. */
 export function ColumnChart({ chart, points }) {
-  const [colors, format] = [useColors(), useFormat()];
+  const colors = useColors();
+  const format = useFormat();
   const [width, onLayout] = useWidth();
   const [tapped, setTapped] = useState();
   const series = coloredSeries(chart, colors);
@@ -52,7 +53,8 @@ export function ColumnChart({ chart, points }) {
       <View style={{ height: HEIGHT }}>
         {width > 0 && (
           <BarChart
-            {...{ data, width }}
+            data={data}
+            width={width}
             height={HEIGHT}
             xKey="position"
             series={series.map(({ key, label, color }) => ({ yKey: key, label, color }))}

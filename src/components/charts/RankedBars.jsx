@@ -11,7 +11,8 @@ const BAR = { height: SPACE.s, minWidth: SPACE.xs, borderRadius: RADIUS.round };
 
 /** Points `{label, value, note?}`, each name above its bar: an axis has no room for names on a phone. */
 export function RankedBars({ chart, points }) {
-  const [colors, format] = [useColors(), useFormat()];
+  const colors = useColors();
+  const format = useFormat();
   const [{ color }] = coloredSeries(chart, colors);
   const { lengthOf } = scaleOf(chart, points);
   return points.map(({ label, value, note }, index) => (

@@ -87,11 +87,12 @@ export function ActionSheet({ type, document, action, onClose, onDone, onRefused
     <FormProvider {...form}>
       <Sheet
         title={`${capitalized(action)} ${document.number ?? `this ${ENTITIES[type.entity].noun}`}?`}
-        {...{ onClose, footer }}
+        onClose={onClose}
+        footer={footer}
       >
         <Text tone="muted">{explain(document, format)}</Text>
         {Fields && <Fields document={document} />}
-        <Preview {...{ type, document, action, schema, onRefused }} />
+        <Preview type={type} document={document} action={action} schema={schema} onRefused={onRefused} />
       </Sheet>
     </FormProvider>
   );

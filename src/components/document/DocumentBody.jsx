@@ -60,7 +60,8 @@ function History({ type, document: { createdByEmail, createdAt, history = [] } }
 
 export function DocumentBody({ type, document, refusal }) {
   const { entity, Extras } = type;
-  const [format, opener] = [useFormat(), useOpener()];
+  const format = useFormat();
+  const opener = useOpener();
   const { data: effects } = useRead(document.postedAt && `/${entity}/${document.id}/effects`);
   const facts = [
     ...type.factsOf(document, format, opener),
@@ -77,9 +78,11 @@ export function DocumentBody({ type, document, refusal }) {
         facts={linksLast(facts)}
       />
       {Extras && <Extras document={document} />}
-      {type.lineSummary && document.lines && <Lines {...{ type, document }} problems={refusal?.fields} />}
+      {type.lineSummary && document.lines && (
+        <Lines type={type} document={document} problems={refusal?.fields} />
+      )}
       {effects && <Effects effects={effects} Frame={Card} />}
-      {document.createdAt && <History {...{ type, document }} />}
+      {document.createdAt && <History type={type} document={document} />}
     </>
   );
 }

@@ -43,7 +43,14 @@ const fieldOf = (renderInput) =>
     const field = useField(name);
     const onClear = clearable && field.value ? () => field.onChange(null) : undefined;
     return (
-      <Labelled {...{ label, required, hint, grow, onClear }} error={field.error}>
+      <Labelled
+        label={label}
+        required={required}
+        hint={hint}
+        grow={grow}
+        onClear={onClear}
+        error={field.error}
+      >
         {renderInput(field, { ...props, label })}
       </Labelled>
     );
@@ -61,7 +68,14 @@ export const TextField = fieldOf(({ ref, value, onChange, error }, { label, ...p
 ));
 
 export const NumberField = fieldOf(({ ref, value, onChange, error }, { label, ...props }) => (
-  <NumberInput ref={ref} accessibilityLabel={label} {...{ value, onChange, error }} {...props} />
+  <NumberInput
+    ref={ref}
+    accessibilityLabel={label}
+    value={value}
+    onChange={onChange}
+    error={error}
+    {...props}
+  />
 ));
 
 const picking = (Picker) =>

@@ -21,7 +21,9 @@ function instantOf({ day, time }, timeZone) {
 /** A day and a time in the company's zone, held in the form as one ISO instant. */
 export function InstantField({ name, label, clearable, ...labels }) {
   const { value, onChange, error } = useField(name);
-  const [{ timeZone }, format, today] = [useCompany(), useFormat(), useToday()];
+  const { timeZone } = useCompany();
+  const format = useFormat();
+  const today = useToday();
   const [typed, setTyped] = useState({});
   const isUnfinished = value === UNFINISHED;
   const shown = isUnfinished ? typed : value ? { day: dayOf(value, timeZone), time: format.time(value) } : {};

@@ -102,7 +102,7 @@ export function LineEditor({
             if (index !== chosen) {
               const isShown = index < shown.count || error;
               return isShown ? (
-                <ClosedLine key={rowKey} {...line} {...{ index, error }} onOpen={setChosen} />
+                <ClosedLine key={rowKey} {...line} index={index} error={error} onOpen={setChosen} />
               ) : null;
             }
             return (

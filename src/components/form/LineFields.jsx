@@ -47,7 +47,9 @@ export function UnitField() {
 
 function useAvailable(warehouseField, shelfField) {
   const format = useFormat();
-  const [productId, shelfId, unit] = [useValue('productId'), useValue(shelfField), useValue('productUnit')];
+  const productId = useValue('productId');
+  const shelfId = useValue(shelfField);
+  const unit = useValue('productUnit');
   const warehouseId = useFormValue(warehouseField ?? 'warehouseId');
   const path = warehouseField && warehouseId && productId ? '/stock-balances' : null;
   const { data } = useRead(path, { productId, warehouseId, limit: LIMITS.pageSize });
@@ -98,6 +100,6 @@ export function PriceField(props) {
 export function ShelfField({ name = 'shelfId', label = 'Shelf', warehouseField = 'warehouseId' }) {
   const warehouseId = useFormValue(warehouseField);
   return warehouseId ? (
-    <ReferenceField {...{ name, label }} placeholder="Automatic" filter={{ warehouseId }} canAdd />
+    <ReferenceField name={name} label={label} placeholder="Automatic" filter={{ warehouseId }} canAdd />
   ) : null;
 }

@@ -29,7 +29,8 @@ export function ReferenceField({ name, filter, canAdd, placeholder, onPick, ...l
   return (
     <Labelled {...labels} error={error} onClear={value && !labels.required ? () => pick(null) : undefined}>
       <ChoiceBox
-        {...{ placeholder, error }}
+        placeholder={placeholder}
+        error={error}
         text={value ? shown : undefined}
         icon="magnify"
         accessibilityLabel={labels.label}
@@ -37,7 +38,9 @@ export function ReferenceField({ name, filter, canAdd, placeholder, onPick, ...l
       />
       {open && (
         <RecordPicker
-          {...{ entity, filter, canAdd }}
+          entity={entity}
+          filter={filter}
+          canAdd={canAdd}
           title={labels.label}
           onPick={pick}
           onClose={() => setOpen(false)}
@@ -57,6 +60,13 @@ export function WarehouseField({ name = 'warehouseId', label = 'Warehouse', ...p
     if (only) setValues({ [name]: only, ...namesOf(only) });
   });
   return (
-    <SelectField required {...props} {...{ name, label, options }} onPick={(id) => setValues(namesOf(id))} />
+    <SelectField
+      required
+      {...props}
+      name={name}
+      label={label}
+      options={options}
+      onPick={(id) => setValues(namesOf(id))}
+    />
   );
 }

@@ -15,7 +15,7 @@ function WarehouseFilter({ value, onChange }) {
   if (options.length < 2 && !value) return null;
   return (
     <Filter>
-      <Select label="Warehouse" blank="All warehouses" {...{ options, value, onChange }} />
+      <Select label="Warehouse" blank="All warehouses" options={options} value={value} onChange={onChange} />
     </Filter>
   );
 }
@@ -74,7 +74,7 @@ export function ReportFilters({ report, filters, onChange }) {
     });
   if (!dates) return <FilterRow>{records}</FilterRow>;
   return (
-    <DateFilter usual={USUAL_DATES[dates](today)} {...{ filters, onChange }}>
+    <DateFilter usual={USUAL_DATES[dates](today)} filters={filters} onChange={onChange}>
       {records}
     </DateFilter>
   );

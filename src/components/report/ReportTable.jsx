@@ -76,7 +76,9 @@ export function TableRow({ layout, row, onPress }) {
   );
   return (
     <Line
-      {...{ layout, name, onPress }}
+      layout={layout}
+      name={name}
+      onPress={onPress}
       cellOf={(column) => (
         <Text size={14} figure bold={column.lead}>
           {textOf(column)}

@@ -37,7 +37,12 @@ export function AccountScreen({ navigation }) {
       <Card title="Companies">
         <Stack>
           {companies.map((company) => (
-            <CompanyRow key={company.id} {...{ company, leave }} isCurrent={company.id === current.id} />
+            <CompanyRow
+              key={company.id}
+              company={company}
+              leave={leave}
+              isCurrent={company.id === current.id}
+            />
           ))}
         </Stack>
         <Button icon="plus" label="Start another company" onPress={() => navigation.push('companies/form')} />

@@ -79,7 +79,7 @@ function Steps() {
   const [{ email, delivery }, setRequest] = useState({ email: '' });
   const [choosingServer, setChoosingServer] = useState(!serverUrl);
   if (choosingServer) return <ServerStep serverUrl={serverUrl} onDone={() => setChoosingServer(false)} />;
-  if (delivery) return <CodeStep {...{ email, delivery }} onBack={() => setRequest({ email })} />;
+  if (delivery) return <CodeStep email={email} delivery={delivery} onBack={() => setRequest({ email })} />;
   return (
     <>
       {endedBecause && <Notice tone="warning">{endedBecause}</Notice>}

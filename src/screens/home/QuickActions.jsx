@@ -65,7 +65,8 @@ export function QuickActions() {
         {ACTIONS.filter(({ permission }) => can(permission)).map(({ title, icon, opens }) => (
           <MenuRow
             key={title}
-            {...{ title, icon }}
+            title={title}
+            icon={icon}
             trailing="chevron-right"
             onPress={() => navigation.push(opens)}
           />

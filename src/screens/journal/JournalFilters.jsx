@@ -29,7 +29,7 @@ export function JournalFilters({ filters, onChange }) {
     </Filter>
   );
   return (
-    <DateFilter usual={periodsUpTo(useToday())} {...{ filters, onChange }}>
+    <DateFilter usual={periodsUpTo(useToday())} filters={filters} onChange={onChange}>
       {choice('sourceType', { label: 'Source', blank: 'All sources', options: SOURCES })}
       {choice('accountCode', { label: 'Account', blank: 'All accounts', options: accounts })}
     </DateFilter>

@@ -21,7 +21,8 @@ const Warnings = ({ shipment: { warnings } }) =>
   ));
 
 function Cargo({ document: shipment }) {
-  const [format, opener] = [useFormat(), useOpener()];
+  const format = useFormat();
+  const opener = useOpener();
   return (
     <>
       {!shipment.unsentStatus && <Warnings shipment={shipment} />}

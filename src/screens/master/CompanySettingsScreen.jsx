@@ -84,7 +84,7 @@ function CompanySettingsScreen({ navigation }) {
   const reads = [useRead('/company'), useRead('/account-map')];
   const awaited = reads.find((read) => !read.isSettled || !read.data);
   const [settings, setSettings] = useState();
-  if (settings) return <SettingsForm {...{ settings, navigation }} />;
+  if (settings) return <SettingsForm settings={settings} navigation={navigation} />;
   if (!awaited) setSettings({ ...reads[0].data, ...reads[1].data });
   return <Screen title={TITLE} read={{ ...awaited, data: undefined }} />;
 }

@@ -12,7 +12,9 @@ import { isShort, useRequirements } from './OrderMaterials';
 const useHasShortage = (order) => useRequirements(order).data?.items.some(isShort);
 
 function StartButton({ document: order, ...button }) {
-  const [can, online, hasShortage] = [useCan(), useOnline(), useHasShortage(order)];
+  const can = useCan();
+  const online = useOnline();
+  const hasShortage = useHasShortage(order);
   if (!online || !hasShortage) return <OnlineButton {...button} />;
   return (
     <>

@@ -123,8 +123,11 @@ const paymentOf = (invoice) => ({
 });
 
 export function PaymentFields() {
-  const [format, { currencyDecimals }, setValues] = [useFormat(), useCompany(), useSetValues()];
-  const [supplierId, amount] = [useValue('supplierId'), typedDecimal(useValue('amount'))];
+  const format = useFormat();
+  const { currencyDecimals } = useCompany();
+  const setValues = useSetValues();
+  const supplierId = useValue('supplierId');
+  const amount = typedDecimal(useValue('amount'));
   const isByHand = useValue('allocations').length > 0;
   const { data: payables } = useRead(supplierId && '/reports/payables', { supplierId });
   const start = useFilledFrom('fromInvoice', {

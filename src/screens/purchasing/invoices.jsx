@@ -14,7 +14,8 @@ import { statusChips } from '../shared/describe';
 import { RecordListScreen } from '../shared/RecordListScreen';
 
 function InvoiceScreen({ navigation, route }) {
-  const [format, opener] = [useFormat(), useOpener()];
+  const format = useFormat();
+  const opener = useOpener();
   const read = useRead(`/supplier-invoices/${route.params.id}`);
   const invoice = read.data;
   if (!invoice) return <Screen title="Supplier invoice" read={read} />;

@@ -8,7 +8,8 @@ import { useOpener } from '../../hooks/useOpener';
 import { PaymentFields } from './PaymentFields';
 
 function Allocations({ document: { allocations } }) {
-  const [format, opener] = [useFormat(), useOpener()];
+  const format = useFormat();
+  const opener = useOpener();
   if (!allocations.length) return null;
   return (
     <Card title="Invoices">

@@ -18,7 +18,9 @@ import { usePages } from '../../hooks/useRead';
 import { useWidth } from '../../hooks/useWidth';
 import { useTextScale } from '../../theme/styles';
 
-const [HEAD, TOTALS] = [{}, {}];
+// These stand among the rows, so that the list draws them too.
+const HEAD = {};
+const TOTALS = {};
 const HEAD_STAYS = [0];
 
 const withoutBlanks = (params = {}) =>
@@ -27,7 +29,9 @@ const withoutBlanks = (params = {}) =>
 /** Any report. The route's params are its filters. */
 export function ReportScreen({ report, navigation, route }) {
   const { name, title, icon, emptyText, charts, opens } = report;
-  const [company, format, today] = [useCompany(), useFormat(), useToday()];
+  const company = useCompany();
+  const format = useFormat();
+  const today = useToday();
   const [width, onLayout] = useWidth();
   const fontScale = useTextScale();
   const filters = withoutBlanks({ ...periodsUpTo(today)[report.period], ...route.params });
@@ -63,7 +67,7 @@ export function ReportScreen({ report, navigation, route }) {
 
   const header = (
     <Stack gap="m" onLayout={onLayout}>
-      <ReportFilters {...{ report, filters }} onChange={navigation.setParams} />
+      <ReportFilters report={report} filters={filters} onChange={navigation.setParams} />
       {hasRows && (
         <>
           <Card title="Totals">

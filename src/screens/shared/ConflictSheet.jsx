@@ -45,7 +45,7 @@ export function ConflictSheet({
   const isOpen = theirs && (!isDocument || isEditable(description, theirs));
   const { mutate, error, isPending } = useMutation({ mutationFn: async (choice) => choice(theirs) });
   const button = (label, choice, kind) => (
-    <Button grow {...{ label, kind }} disabled={isPending} onPress={() => mutate(choice)} />
+    <Button grow label={label} kind={kind} disabled={isPending} onPress={() => mutate(choice)} />
   );
 
   const footer = (

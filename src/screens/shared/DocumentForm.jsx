@@ -82,7 +82,8 @@ export function DocumentForm({ description: type, record, title, form, kept }) {
       <type.Fields record={record} />
       {draft && (
         <ActionSheet
-          {...{ type, action }}
+          type={type}
+          action={action}
           document={draft}
           onDone={({ id }) => show(id)}
           onRefused={pointAt}

@@ -18,7 +18,9 @@ import { UnsentNotice } from './UnsentNotice';
 export function DocumentScreen({ description: type, navigation, route }) {
   const { entity } = type;
   const { id } = route.params;
-  const [can, role, online] = [useCan(), useRole(), useOnline()];
+  const can = useCan();
+  const role = useRole();
+  const online = useOnline();
   const read = useRecord(entity, id);
   const { data: document, unsent } = read;
   const deletion = useDeletion(entity, document);
@@ -84,13 +86,15 @@ export function DocumentScreen({ description: type, navigation, route }) {
     >
       {unsent && <UnsentNotice type={type} item={unsent} />}
       <DocumentBody
-        {...{ type, document }}
+        type={type}
+        document={document}
         refusal={refusal?.version === document.version ? refusal?.error : null}
       />
       {rowOf(buttons.filter(({ minor }) => minor))}
       {asked && (
         <ActionSheet
-          {...{ type, document }}
+          type={type}
+          document={document}
           action={asked}
           onDone={showResult}
           onRefused={mayEdit && !actionLook(type, asked).Fields ? pointAt : undefined}

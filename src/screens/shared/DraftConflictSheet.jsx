@@ -7,7 +7,8 @@ export function DraftConflictSheet({ type, item, onSettled, onClose }) {
   const isDeletion = item.method === 'delete';
   return (
     <ConflictSheet
-      {...{ id, onClose }}
+      id={id}
+      onClose={onClose}
       description={type}
       mineLabel={isDeletion ? 'Delete anyway' : undefined}
       onMine={(theirs) => overrule(item, theirs).then(() => onSettled(isDeletion ? undefined : id))}

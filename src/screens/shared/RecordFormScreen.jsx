@@ -57,7 +57,14 @@ function RecordForm({ description, Layout, record, params, title }) {
 
   return (
     <FormProvider {...form}>
-      <Layout {...{ description, record, title, form, kept, saveThen }} />
+      <Layout
+        description={description}
+        record={record}
+        title={title}
+        form={form}
+        kept={kept}
+        saveThen={saveThen}
+      />
       {choices && (
         <ConflictSheet
           {...choices}
@@ -81,5 +88,7 @@ export function RecordFormScreen({ description, Layout, route }) {
   const [record, setRecord] = useState();
   if (!record && read.isSettled && read.data) setRecord(read.data);
   if (params.id && !record) return <Screen title={title} read={{ ...read, data: undefined }} />;
-  return <RecordForm {...{ description, Layout, record, params, title }} />;
+  return (
+    <RecordForm description={description} Layout={Layout} record={record} params={params} title={title} />
+  );
 }

@@ -21,7 +21,8 @@ function Refused({ type, item }) {
       </Notice>
       {choosing && (
         <DraftConflictSheet
-          {...{ type, item }}
+          type={type}
+          item={item}
           onSettled={(id) => (id ? navigation.setParams({ id }) : navigation.goBack())}
           onClose={() => setChoosing(false)}
         />
@@ -33,7 +34,7 @@ function Refused({ type, item }) {
 /** Says why a draft is only on this phone, and offers the way on. */
 export const UnsentNotice = ({ type, item }) =>
   item.refusal ? (
-    <Refused {...{ type, item }} />
+    <Refused type={type} item={item} />
   ) : (
     <Notice tone="warning" icon="cloud-upload-outline">
       This draft is safe on this phone, and is sent by itself when there is signal.

@@ -28,7 +28,8 @@ const aboutDraft = ({ entity, method }) =>
   capitalized(`${method === 'delete' ? 'deleted ' : ''}${ENTITIES[entity].noun}`);
 
 function UnsentCard({ item, navigation, onDiscard }) {
-  const [can, format] = [useCan(), useFormat()];
+  const can = useCan();
+  const format = useFormat();
   const { refusal, entity } = item;
   const isDraft = item.kind === 'draft';
   const screen = isDraft
@@ -76,7 +77,7 @@ export function UnsentScreen({ navigation }) {
             </Text>
           )
         }
-        renderItem={(item) => <UnsentCard {...{ item, navigation }} onDiscard={setDiscarding} />}
+        renderItem={(item) => <UnsentCard item={item} navigation={navigation} onDiscard={setDiscarding} />}
         empty={ALL_SENT}
       />
       {discarding && (

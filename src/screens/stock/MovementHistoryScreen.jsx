@@ -9,7 +9,8 @@ import { usePages } from '../../hooks/useRead';
 
 /** One product's moves, newest first. The params are `productId`, and perhaps `warehouseId`, `from` and `to`. */
 export function MovementHistoryScreen({ route: { params } }) {
-  const [format, opener] = [useFormat(), useOpener()];
+  const format = useFormat();
+  const opener = useOpener();
   const pages = usePages('/stock-moves', params);
   const [latest] = pages.items ?? [];
 

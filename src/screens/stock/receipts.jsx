@@ -21,7 +21,11 @@ const receiptFor = ({ number, warehouseId, warehouseName, supplierName, lines })
   supplierName,
   lines: lines
     .map(({ productId, productName, productCode, unitId, unitCode, outstandingQty: qty }, poLineIdx) => ({
-      ...{ productId, productName, productCode, unitId, unitCode },
+      productId,
+      productName,
+      productCode,
+      unitId,
+      unitCode,
       poLineIdx,
       qty,
     }))

@@ -91,7 +91,8 @@ export class StockModel {
       const line = lines[index];
       const { qty: heldQty, value: heldValue } = this.held(line);
       const value = line.value ?? part(heldValue, line.qty, heldQty);
-      let [qtyLeft, valueLeft] = [line.qty, value];
+      let qtyLeft = line.qty;
+      let valueLeft = value;
       const layers = picks.flatMap(({ shelf, qty }) => {
         const move = {
           kind: 'out',

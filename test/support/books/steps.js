@@ -9,7 +9,8 @@ const after = (list, item) => list[(list.indexOf(item) + 1) % list.length];
 const recent = (documents, choice) => documents.at(-1 - (choice % Math.min(3, documents.length)));
 
 async function adjust(trader, { day, warehouse, lines, choice }) {
-  const [losses, gains] = [lines.slice(0, choice % 2), lines.slice(choice % 2)];
+  const losses = lines.slice(0, choice % 2);
+  const gains = lines.slice(choice % 2);
   const hasCost = (line) => line.mills % 4 > 0;
   const document = await trader.saved('adjustments', {
     warehouseId: trader.ids[warehouse],
@@ -91,7 +92,8 @@ async function pay(trader, { lines: [{ mills, qty }] }) {
         receipt.id,
         receipt.line.value - total(claimsOn(trader, receipt), (claim) => claim.amount),
       ]);
-    let [credit, left] = [total(invoices, ([, open]) => Math.max(0, -open)), amount];
+    let credit = total(invoices, ([, open]) => Math.max(0, -open));
+    let left = amount;
     const claims = {};
     for (const [receiptId, open] of invoices.filter((invoice) => invoice[1] > 0)) {
       const credited = Math.min(credit, open);
@@ -105,7 +107,8 @@ async function pay(trader, { lines: [{ mills, qty }] }) {
 }
 
 function transferOf(trader, { day, warehouse }, to, lines) {
-  const [fromWarehouseId, toWarehouseId] = [trader.ids[warehouse], trader.ids[to]];
+  const fromWarehouseId = trader.ids[warehouse];
+  const toWarehouseId = trader.ids[to];
   const lineOf = ({ product, qty, shelf, toShelf }) => ({
     productId: trader.ids[product],
     qty,
@@ -230,7 +233,8 @@ function settleVan(trader, roll) {
 
 /** Makes the next product from this one. A batch of none is ruined. */
 async function produce(trader, { day, warehouse, lines: [{ product, qty }], choice }) {
-  const [output, actualQty] = [after(PRODUCTS, product), choice % 4];
+  const output = after(PRODUCTS, product);
+  const actualQty = choice % 4;
   if (output === PRODUCTS[0]) return;
   const components = [{ productId: trader.ids[product], qty: 1 }];
   const recipe = await trader.post('/recipes', { productId: trader.ids[output], outputQty: 1, components });

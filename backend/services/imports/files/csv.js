@@ -36,7 +36,8 @@ const withoutSpacesBeforeQuotes = (text, delimiter) =>
   text.replace(new RegExp(`(^|[${delimiter}]) *((?:"[^"]*"){1,1000})`, 'gm'), '$1$2');
 
 function rowsIn(text, delimiter, mostRows) {
-  const [rows, allowance] = [[], newAllowance()];
+  const rows = [];
+  const allowance = newAllowance();
   let row = 0;
   function step({ data, errors }, parser) {
     row += 1;

@@ -48,7 +48,8 @@ function linksOf(read) {
 }
 
 function sharedStrings(read, path) {
-  const [strings, runs] = [[], stringRuns()];
+  const strings = [];
+  const runs = stringRuns();
   const si = () => strings.push(runs.take().trim());
   if (path) read(path, { close: { ...runs.close, si } });
   return strings;
@@ -56,7 +57,8 @@ function sharedStrings(read, path) {
 
 /** The number format of each cell style. */
 function numberFormats(read, path) {
-  const [codes, formats] = [new Map(Object.entries(SSF.get_table())), []];
+  const codes = new Map(Object.entries(SSF.get_table()));
+  const formats = [];
   let inCellStyles = false;
   const open = {
     numFmt: ({ numFmtId, formatCode }, decode) => codes.set(numFmtId, decode(formatCode)),

@@ -43,11 +43,22 @@ const positionOf = (address) =>
   [.../^[A-Z]{1,3}/.exec(address)[0]].reduce((total, letter) => total * 26 + parseInt(letter, 36) - 9, 0) - 1;
 
 function rowsIn(workbook, path, mostRows, allowance) {
-  const [rows, runs] = [[], stringRuns()];
-  let [row, cells, position, stored] = [0, [], -1, {}];
+  const rows = [];
+  const runs = stringRuns();
+  let row = 0;
+  let cells = [];
+  let position = -1;
+  let stored = {};
   const open = {
-    row: ({ r }) => ([row, cells, position] = [Number(r) || row + 1, [], -1]),
-    c: ({ r, t, s }) => ([position, stored] = [r ? positionOf(r) : position + 1, { type: t, style: s }]),
+    row({ r: number }) {
+      row = Number(number) || row + 1;
+      cells = [];
+      position = -1;
+    },
+    c({ r: address, t: type, s: style }) {
+      position = address ? positionOf(address) : position + 1;
+      stored = { type, style };
+    },
   };
   const close = {
     ...runs.close,

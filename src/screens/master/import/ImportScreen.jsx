@@ -107,7 +107,8 @@ function KindImport({ kind, kinds, navigation }) {
 
 /** Imports any kind that the role may write. The route's `kind` says which to start with. */
 export function ImportScreen({ navigation, route }) {
-  const [can, role] = [useCan(), useRole()];
+  const can = useCan();
+  const role = useRole();
   const kinds = IMPORT_KINDS.filter((kind) => can(importPermission(kind)));
   const kind = kinds.find(({ name }) => name === route.params?.kind) ?? kinds[0];
   return kind ? (

@@ -27,7 +27,9 @@ function WorkingHoursCard({ schedules, onChange }) {
 
 export function MachineScreen({ navigation, route }) {
   const id = route.params?.id;
-  const [can, pages, { buttonFor, sheet }] = [useCan(), useMachines(), useStopButton()];
+  const can = useCan();
+  const pages = useMachines();
+  const { buttonFor, sheet } = useStopButton();
   const machine = pages.items?.find((each) => each.id === id);
   if (!machine) {
     return (

@@ -25,7 +25,8 @@ const LENGTHS = [
 
 /** Where the log ends before the days on show, as an imported one does, this leads to its last day. */
 function LastStopButton({ machine, from, onPress }) {
-  const [{ timeZone }, format] = [useCompany(), useFormat()];
+  const { timeZone } = useCompany();
+  const format = useFormat();
   const last = useRead('/downtimes', { machineId: machine.id, status: 'begun', limit: 1 }).data?.items[0];
   if (!last?.end || dayOf(last.end, timeZone) >= from) return null;
   const day = dayOf(last.start, timeZone);
@@ -34,7 +35,8 @@ function LastStopButton({ machine, from, onPress }) {
 
 /** A machine's timeline, figures and log, for a chosen day or week. */
 export function PeriodCards({ machine }) {
-  const [today, format] = [useToday(), useFormat()];
+  const today = useToday();
+  const format = useFormat();
   const [typedDay, setDay] = useState(today);
   const [length, setLength] = useState(1);
   const day = date.safeParse(typedDay).data ?? today;

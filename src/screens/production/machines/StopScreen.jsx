@@ -46,7 +46,8 @@ function History({ stop }) {
 
 export function StopScreen({ navigation, route }) {
   const id = route.params?.id;
-  const [format, opener] = [useFormat(), useOpener()];
+  const format = useFormat();
+  const opener = useOpener();
   const read = useRead(`/downtimes/${id}/history`);
   const deletion = useDeletion('downtimes', { id });
   const isKept = read.data?.deleted === false;

@@ -15,7 +15,8 @@ import { LIVE } from './useMachines';
 const SHOWN = 8;
 
 export function StopRows({ stops, emptyText, summaryOf = stopSummary }) {
-  const [format, opener] = [useFormat(), useOpener()];
+  const format = useFormat();
+  const opener = useOpener();
   if (!stops.length)
     return (
       <Text size={14} tone="muted">

@@ -173,7 +173,7 @@ export function Timeline({ days: given, onPickDay }) {
       {days.length === 1 ? (
         <DayRows day={days[0]} segments={segments} />
       ) : (
-        <WeekRows {...{ days, segments, onPickDay }} />
+        <WeekRows days={days} segments={segments} onPickDay={onPickDay} />
       )}
       <Legend segments={segments} />
     </>

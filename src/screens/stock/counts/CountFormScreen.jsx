@@ -30,7 +30,7 @@ function SeveralField({ name, label, filter }) {
     onChange([...new Set([...ids, record.id])]);
   }
   return (
-    <Labelled {...{ label, error }}>
+    <Labelled label={label} error={error}>
       <Stack gap="s">
         <ChoiceBox
           icon="magnify"
@@ -54,7 +54,13 @@ function SeveralField({ name, label, filter }) {
         )}
       </Stack>
       {isPicking && (
-        <RecordPicker {...{ entity, filter }} title={label} onPick={add} onClose={() => setPicking(false)} />
+        <RecordPicker
+          entity={entity}
+          filter={filter}
+          title={label}
+          onPick={add}
+          onClose={() => setPicking(false)}
+        />
       )}
     </Labelled>
   );

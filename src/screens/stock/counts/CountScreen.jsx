@@ -7,6 +7,6 @@ import { useCount } from './useCount';
 export function CountScreen({ navigation, route }) {
   const read = useCount(route.params.id);
   if (!read.data) return <Screen title="Stock count" read={read} />;
-  if (read.data.status !== 'open') return <ReviewScreen {...{ navigation, route }} />;
+  if (read.data.status !== 'open') return <ReviewScreen navigation={navigation} route={route} />;
   return <CountingScreen count={read.data} counter={read.counter} staleSince={read.staleSince} />;
 }

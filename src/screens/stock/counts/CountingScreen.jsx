@@ -71,18 +71,32 @@ export function CountingScreen({ count, counter, staleSince }) {
       title={count.number}
       subtitle={<Overall counter={counter} />}
       footer={(hasLine || showsFigures) && footer}
-      {...{ actions, staleSince }}
+      actions={actions}
+      staleSince={staleSince}
     >
       {isScanning && isInSight && <BarcodeScanner onScan={scan} />}
       <TopLine
-        {...{ counter, showsFigures }}
+        counter={counter}
+        showsFigures={showsFigures}
         takesFocus={isInSight && !isScanning}
         onDetails={() => counter.settle() && setSheet({ name: 'line' })}
         onFound={() => setSheet({ name: 'found' })}
       />
-      <CountingNotices {...{ count, counter }} onFound={(code) => setSheet({ name: 'found', code })} />
-      <NearbyLines {...{ counter, showsFigures }} />
-      {sheet && <CountingSheets {...{ count, counter, sheet, showsFigures }} onSwitch={setSheet} />}
+      <CountingNotices
+        count={count}
+        counter={counter}
+        onFound={(code) => setSheet({ name: 'found', code })}
+      />
+      <NearbyLines counter={counter} showsFigures={showsFigures} />
+      {sheet && (
+        <CountingSheets
+          count={count}
+          counter={counter}
+          sheet={sheet}
+          showsFigures={showsFigures}
+          onSwitch={setSheet}
+        />
+      )}
     </Screen>
   );
 }

@@ -57,7 +57,7 @@ const CancelSheet = ({ count: { id, number }, onClose }) => (
 );
 
 const CurrentLineSheet = ({ count, counter, line, onClose }) =>
-  line && <LineSheet {...{ count, line, onClose }} onClear={() => counter.enter(line, null)} />;
+  line && <LineSheet count={count} line={line} onClose={onClose} onClear={() => counter.enter(line, null)} />;
 
 const SHEETS = {
   more: MoreSheet,

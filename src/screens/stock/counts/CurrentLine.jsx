@@ -109,8 +109,8 @@ export function CurrentLine({ counter, line, input, onDetails }) {
         </Stack>
         <IconButton icon="note-edit-outline" label="Note and history" onPress={onDetails} />
       </Row>
-      <Quantities {...{ counter, line, input }} />
-      <Standing {...{ line, onDetails }} />
+      <Quantities counter={counter} line={line} input={input} />
+      <Standing line={line} onDetails={onDetails} />
       {line.note ? <Notice icon="note-text-outline">{line.note}</Notice> : null}
     </Card>
   );

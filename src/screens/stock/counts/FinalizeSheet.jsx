@@ -40,5 +40,14 @@ export function FinalizeSheet({ count, review: { version, totals }, onClose, onD
     flashError({ message: 'More figures have arrived. Look again, then finalize.' });
   }
   const document = { ...count, ...totals, version };
-  return <ActionSheet action="finalize" {...{ type, document, onClose, onDone }} onRefused={reviewAgain} />;
+  return (
+    <ActionSheet
+      action="finalize"
+      type={type}
+      document={document}
+      onClose={onClose}
+      onDone={onDone}
+      onRefused={reviewAgain}
+    />
+  );
 }

@@ -42,7 +42,7 @@ export function FoundSheet({ count, counter, line, code, onClose }) {
   );
   return (
     <FormProvider {...form}>
-      <Sheet title="Add found goods" {...{ footer, onClose }}>
+      <Sheet title="Add found goods" footer={footer} onClose={onClose}>
         <ReferenceField name="productId" label="Product" required filter={GOODS} onPick={setPicked} />
         <ReferenceField name="shelfId" label="Shelf" required filter={{ warehouseId: count.warehouseId }} />
         <NumberField name="qty" label="Quantity" required suffix={product?.baseUnitCode} />

@@ -61,7 +61,8 @@ const factsOf = (line, format) => [
 
 /** One line in full, with all that can be decided about it while its count is open. */
 export function LineSheet({ count, line, onClear, onClose }) {
-  const [format, { currency }] = [useFormat(), useCompany()];
+  const format = useFormat();
+  const { currency } = useCompany();
   const form = useSchemaForm(remarksSchema, { note: line.note, unitCost: line.unitCost });
   const { dirtyFields } = form.formState;
   const isOpen = count.status === 'open';
@@ -97,14 +98,14 @@ export function LineSheet({ count, line, onClear, onClose }) {
     <FormProvider {...form}>
       <Sheet title={line.productName} onClose={onClose} footer={isOpen && footer}>
         {blocker ? <Notice tone="danger">{blocker}</Notice> : null}
-        {isOpen && line.rivals && <Rivals {...{ line, resolving }} />}
+        {isOpen && line.rivals && <Rivals line={line} resolving={resolving} />}
         <Cautions line={line} />
         <Facts facts={[...factsOf(line, format), ['Note', !isOpen && line.note]]} />
         {isOpen && (line.blocker === 'cost_needed' || Boolean(line.unitCost)) && (
           <NumberField name="unitCost" label="Unit cost" suffix={`${currency} / ${line.productUnit}`} />
         )}
         {isOpen && <TextField name="note" label="Note" />}
-        <LineHistory {...{ count, line }} />
+        <LineHistory count={count} line={line} />
         {onClear && isCounted(line) && (
           <Button
             kind="plain"

@@ -20,7 +20,8 @@ import { RefusedEntries } from './RefusedEntries';
 const toneOf = (figure) => (isNegative(figure) ? 'danger' : 'success');
 
 export function AboutCount({ count }) {
-  const [format, opener] = [useFormat(), useOpener()];
+  const format = useFormat();
+  const opener = useOpener();
   const adjustment = ['Adjustment', count.adjustmentNumber, opener('adjustments', count.adjustmentId)];
   return (
     <RecordCard
@@ -88,7 +89,8 @@ export function DifferenceCard({ line, onPress }) {
       title={line.productName}
       subtitle={dotted(line.shelfCode, line.productCode)}
       {...figures}
-      {...{ facts, onPress }}
+      facts={facts}
+      onPress={onPress}
     >
       {line.blocker && <Notice tone="danger">{BLOCKERS[line.blocker]}</Notice>}
       <Cautions line={line} />

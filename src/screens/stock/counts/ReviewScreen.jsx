@@ -57,14 +57,15 @@ function Review({ count, navigation }) {
       <PagedList
         pages={pages}
         keyOf={placeKey}
-        header={review && <ReviewSummary {...{ count, review }} />}
+        header={review && <ReviewSummary count={count} review={review} />}
         renderItem={(line) => <DifferenceCard line={line} onPress={() => setOpenKey(placeKey(line))} />}
         empty={NO_DIFFERENCES}
       />
       {openLine && <LineSheet count={count} line={openLine} onClose={() => setOpenKey(null)} />}
       {isAsking && (
         <FinalizeSheet
-          {...{ count, review }}
+          count={count}
+          review={review}
           onClose={() => setAsking(false)}
           onDone={() => navigation.dispatch(withoutCountingScreen)}
         />
@@ -80,7 +81,7 @@ export function ReviewScreen({ navigation, route }) {
   const count = read.data;
   if (!count) return <Screen title="Stock count" read={read} />;
   const isCancelled = count.status === 'cancelled';
-  if (!isCancelled && seesFigures(count, role)) return <Review {...{ count, navigation }} />;
+  if (!isCancelled && seesFigures(count, role)) return <Review count={count} navigation={navigation} />;
   return (
     <Screen title={count.number} subtitle="Stock count" read={read}>
       <RefusedEntries countId={count.id} />

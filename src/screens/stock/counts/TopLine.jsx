@@ -19,7 +19,9 @@ function NoLineLeft({ list, filter, showsFigures, onFound }) {
   const text = showsFigures
     ? 'Review the differences, then finalize.'
     : 'An admin reviews and finalizes a blind count.';
-  return <EmptyState icon="check-all" tone="success" title="Every line is counted" {...{ text, action }} />;
+  return (
+    <EmptyState icon="check-all" tone="success" title="Every line is counted" text={text} action={action} />
+  );
 }
 
 /** The line to count, ready for its digits, or why there is none. It alone is drawn at once when the counter moves on. */
@@ -41,6 +43,6 @@ export function TopLine({ counter, takesFocus, showsFigures, onDetails, onFound 
     if (takesFocus && !input.current?.isFocused()) input.current?.focus();
   }, [key, takesFocus]);
 
-  if (!line) return <NoLineLeft {...{ list, filter, showsFigures, onFound }} />;
-  return <CurrentLine {...{ counter, line, input, onDetails }} />;
+  if (!line) return <NoLineLeft list={list} filter={filter} showsFigures={showsFigures} onFound={onFound} />;
+  return <CurrentLine counter={counter} line={line} input={input} onDetails={onDetails} />;
 }
