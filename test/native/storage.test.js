@@ -2,8 +2,6 @@ import { readCache, writeCache } from '../../src/api/cache';
 import { enqueue, loadOutbox, outboxItems } from '../../src/stores/outbox';
 import { useSession } from '../../src/stores/session';
 
-jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }));
-
 // AsyncStorage's own mock, held to the limits that its docs give for Android.
 jest.mock('@react-native-async-storage/async-storage', () => {
   const storage = require('@react-native-async-storage/async-storage/jest/async-storage-mock');
