@@ -45,10 +45,14 @@ function matchesSearch({ company }, type, q) {
     or ${sql.join(named, sql` or `)})`;
 }
 
+/** A reversed document keeps its status, but is no longer open or in transit. */
+const awaitsAStep = (type, status) =>
+  Object.values(type.transitions).some(({ from, to }) => to && from.includes(status));
+
 function matching(context, type, query) {
   const conditions = [
     query.q && matchesSearch(context, type, query.q),
-    query.standing && STANDS,
+    (query.standing ?? query.status?.every((status) => awaitsAStep(type, status))) && STANDS,
     ...Object.keys(type.filters ?? {}).map(
       (field) => query[field] && matchesFilter(context, type, field, query[field]),
     ),

@@ -9,7 +9,7 @@ export async function readCanvassing(context, { from, to, warehouseId, vehicleId
     vehicleId,
   });
   const facts = sql`
-    select day, "productId" as product_id, "qtyBase" as loaded_qty, "soldBase" as sold_qty,
+    select day, sign, "productId" as product_id, "qtyBase" as loaded_qty, "soldBase" as sold_qty,
       "returnedBase" as returned_qty, takings, "soldCost" as cost, takings - "soldCost" as margin
     from ${settled.select(['lines', 'lineResults'])} settled, rows from (
       json_to_recordset(lines) as ("productId" uuid, "qtyBase" numeric),

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { qtyText, share, unitCostText } from '../../../domain/decimal.js';
+import { isZero, qtyText, share, unitCostText } from '../../../domain/decimal.js';
 import { finishedDocuments, sumByProductAndDay } from '../reports/finishedDocuments.js';
 
 export async function readProduction(context, { from, to, warehouseId, machineId }) {
@@ -10,7 +10,7 @@ export async function readProduction(context, { from, to, warehouseId, machineId
     machineId,
   });
   const facts = sql`
-    select day, details ->> 'productId' as product_id, 1 as orders, details ->> 'plannedQty' as planned_qty, actual_qty,
+    select day, sign, details ->> 'productId' as product_id, 1 as orders, details ->> 'plannedQty' as planned_qty, actual_qty,
       case when actual_qty > 0 then results ->> 'cost' end as cost,
       case when actual_qty = 0 then results ->> 'cost' end as ruined
     from ${completed.select(['details', 'results', sql`(results ->> 'actualQty')::numeric`.as('actualQty')])} completed`;
@@ -22,7 +22,7 @@ export async function readProduction(context, { from, to, warehouseId, machineId
     rows: rows.map((row) => ({
       ...row,
       orders: Number(row.orders),
-      yieldPct: qtyText(share('100', row.actualQty, row.plannedQty, 1)),
+      yieldPct: isZero(row.plannedQty) ? null : qtyText(share('100', row.actualQty, row.plannedQty, 1)),
       unitCost: unitCostText(row.cost, row.actualQty, context.company.currencyDecimals),
     })),
     totals: { orders: Number(totals.orders), cost: totals.cost, ruined: totals.ruined },

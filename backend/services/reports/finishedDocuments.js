@@ -4,7 +4,6 @@ import { amountsAsText, qtyText } from '../../../domain/decimal.js';
 import { date as dateField } from '../../../domain/fields.js';
 import { filtered } from '../../db/paging.js';
 import { rowsOf } from '../../db/sql.js';
-import { STANDS } from '../documents/list.js';
 import { fromCompany } from '../records/tables.js';
 
 const dayIn = (dayField) => sql`results ->> ${sql.lit(dayField)}`;
@@ -16,21 +15,28 @@ export const finishedConditions = (dayField) => ({
   finishedTo: (day) => sql`${dayIn(dayField)} <= ${day}`,
 });
 
-/** The standing documents whose last step, dated by `dayField` in their results, fell in the period. Selects `day`. */
-export function finishedDocuments(context, entity, dayField, { from, to, ...header }) {
-  const day = dayIn(dayField);
-  return filtered(fromCompany(context, 'documents').where(STANDS).where(day, 'is not', null), [
+const REVERSED_ON = sql`(select date::text from documents r where r.company_id = d.company_id and r.id = d.reversed_by_id)`;
+
+/**
+ * The documents whose last step, dated by `dayField` in their results, fell in the period, and with a `sign` of -1
+ * those reversed in it, as in the journal. One that did both is left out. Selects `day` and `sign`.
+ */
+export function finishedDocuments(context, entity, dayField, { from = '0', to = '9', ...header }) {
+  const finishedOn = dayIn(dayField);
+  const inPeriod = (day) => sql`coalesce(${day} between ${from} and ${to}, false)`;
+  const ifFinished = (then, otherwise) =>
+    sql`case when ${inPeriod(finishedOn)} then ${then} else ${otherwise} end`;
+  return filtered(fromCompany(context, 'documents as d').where(finishedOn, 'is not', null), [
     ['entity', '=', entity],
-    [day, '>=', from],
-    [day, '<=', to],
+    [inPeriod(finishedOn), '<>', inPeriod(REVERSED_ON)],
     ...Object.entries(header).map(([field, id]) => [sql`details ->> ${sql.lit(field)}`, '=', id]),
-  ]).select(day.as('day'));
+  ]).select([ifFinished(finishedOn, REVERSED_ON).as('day'), ifFinished(sql`1`, sql`-1`).as('sign')]);
 }
 
-/** Adds up the named columns of `facts`, a query that also has `product_id` and `day`. Gives `{rows, days, totals}`. */
+/** Adds up the named columns of `facts`, a query that also has `product_id`, `day` and `sign`. Gives `{rows, days, totals}`. */
 export async function sumByProductAndDay({ db, company }, facts, { quantities, amounts }) {
   const sums = [...quantities, ...amounts].map((key) =>
-    sql`coalesce(sum(${sql.ref(key)}::numeric), 0)`.as(key),
+    sql`coalesce(sum(sign * ${sql.ref(key)}::numeric), 0)`.as(key),
   );
   const groups = await rowsOf(
     db,

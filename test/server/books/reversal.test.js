@@ -89,3 +89,14 @@ test('only an owner or an admin reverses, and never a draft', async () => {
   const draft = await company.draft('adjustments', [{ product, qty: 1 }]);
   assert.equal((await company.refused(409, `POST /adjustments/${draft.id}/reverse`)).code, 'wrong_status');
 });
+
+test('a reversed transfer keeps its status, but is no longer listed as in transit', async () => {
+  const { company, product } = await openingTenAtFive();
+  const route = {
+    fromWarehouseId: company.warehouse.id,
+    toWarehouseId: (await company.post('/warehouses', { name: 'W2' })).id,
+  };
+  await company.reverse('transfers', await company.posted('transfers', [{ product, qty: 1 }], route));
+  assert.deepEqual(await company.all('/transfers?status=in_transit'), []);
+  assert.equal((await company.all('/transfers?status=in_transit&standing=false')).length, 2);
+});

@@ -35,3 +35,18 @@ test('the production report adds up to what the journal took through work in pro
   assert.equal((await report(`machineId=${oven.id}`)).totals.cost, '1.67');
   assert.match(await report('format=csv'), /Bread,Bread,3,40,30,75,0.166667,1.67,5.00,pc/);
 });
+
+test('an order reversed in a later period stays in its own period and is taken off the later one', async () => {
+  const bakery = await Bakery.open(server);
+  await bakery.opening(bakery.flour, 5, 2, { date: bakery.day(-9) });
+  await bakery.reverse(
+    'production-orders',
+    await bakery.complete(await bakery.started(10), { actualQty: 10, date: bakery.day(-2) }),
+  );
+  const costIn = async (period) => (await bakery.get(`/reports/production?${period}`)).totals.cost;
+  assert.deepEqual(await Promise.all([`to=${bakery.day(-1)}`, `from=${bakery.day()}`, ''].map(costIn)), [
+    '10.00',
+    '-10.00',
+    '0.00',
+  ]);
+});
