@@ -1,4 +1,5 @@
-import { naturalKey } from '../shelves.js';
+import { groupBy } from '../collections.js';
+import { compareCodes, naturalKey } from '../shelves.js';
 import { folded } from '../search.js';
 import { isCounted, isDifferent, isFlagged, withUnsent } from './line.js';
 import { placeKey } from './stockCount.js';
@@ -14,6 +15,10 @@ const FILTER_TESTS = Object.entries(LINE_FILTERS);
 
 const emptyTally = () => Object.fromEntries(FILTER_TESTS.map(([filter]) => [filter, 0]));
 
+/** Replies may cross, so an older word on a line never replaces a newer one. */
+const merged = (known, line) =>
+  known.revision > line.revision ? { ...line, ...known } : { ...known, ...line };
+
 function addTo(index, code, key) {
   if (!index.has(code)) index.set(code, []);
   index.get(code).push(key);
@@ -24,8 +29,6 @@ function addTo(index, code, key) {
  * their `placeKey`. Changing one takes the same time however many there are; only a new line sorts the list again.
  */
 export class LineList {
-  /** In shelf order. */
-  keys = [];
   /** How many lines pass each filter. `shelves` holds the same by shelf id, each with its `code`. */
   tally = emptyTally();
   shelves = new Map();
@@ -33,22 +36,23 @@ export class LineList {
   #received = new Map();
   #unsent = new Map();
   #shown = new Map();
-  #positions = new Map();
+  #order;
   #byCode;
+
+  /** In shelf order. */
+  get keys() {
+    return this.#sorted().keys;
+  }
 
   line = (key) => this.#shown.get(key);
 
   received = (key) => this.#received.get(key);
 
-  /** Replies may cross, so an older word on a line never replaces a newer one. */
   receive(lines) {
     const keys = lines.map(placeKey);
     lines.forEach((line, index) => {
       const known = this.#received.get(keys[index]);
-      this.#received.set(
-        keys[index],
-        known?.revision > line.revision ? { ...line, ...known } : { ...known, ...line },
-      );
+      this.#received.set(keys[index], known ? merged(known, line) : line);
     });
     this.#show(keys);
   }
@@ -65,9 +69,10 @@ export class LineList {
   after(key, filter, most = 1) {
     const passes = (candidate) => this.#shown.has(candidate) && LINE_FILTERS[filter](this.line(candidate));
     const wanted = Math.min(most, this.tally[filter] - Number(passes(key)));
+    const { keys, positions } = this.#sorted();
     const found = [];
-    for (let position = (this.#positions.get(key) ?? -1) + 1; found.length < wanted; position += 1) {
-      const candidate = this.keys[position % this.keys.length];
+    for (let position = (positions.get(key) ?? -1) + 1; found.length < wanted; position += 1) {
+      const candidate = keys[position % keys.length];
       if (passes(candidate)) found.push(candidate);
     }
     return found;
@@ -84,7 +89,6 @@ export class LineList {
   }
 
   #show(keys) {
-    let isReshaped = false;
     for (const key of keys) {
       const [before, received, unsent] = [this.line(key), this.received(key), this.#unsent.get(key)];
       const known = received ?? unsent?.line;
@@ -93,10 +97,9 @@ export class LineList {
       if (line) this.#count(line, 1);
       if (line) this.#shown.set(key, line);
       else this.#shown.delete(key);
-      isReshaped ||= !before !== !line;
+      if (!before !== !line) this.#order = this.#byCode = null;
       if (before?.barcode !== line?.barcode) this.#byCode = null;
     }
-    if (isReshaped) this.#sort();
   }
 
   #count(line, step) {
@@ -110,13 +113,17 @@ export class LineList {
     }
   }
 
-  #sort() {
-    const ranked = [...this.#shown].map(([key, { shelfCode, productCode }]) => ({
-      key,
-      rank: [naturalKey(shelfCode), shelfCode, naturalKey(productCode)].join('\x01'),
-    }));
-    this.keys = ranked.sort((a, b) => (a.rank < b.rank ? -1 : 1)).map(({ key }) => key);
-    this.#positions = new Map(this.keys.map((key, position) => [key, position]));
-    this.#byCode = null;
+  #sorted() {
+    if (this.#order) return this.#order;
+    const byShelf = groupBy([...this.#shown.keys()], (key) => this.line(key).shelfCode);
+    const keys = [...byShelf.keys()].sort(compareCodes).flatMap((shelfCode) =>
+      byShelf
+        .get(shelfCode)
+        .map((key) => ({ key, rank: naturalKey(this.line(key).productCode) }))
+        .sort((a, b) => (a.rank < b.rank ? -1 : 1))
+        .map(({ key }) => key),
+    );
+    this.#order = { keys, positions: new Map(keys.map((key, position) => [key, position])) };
+    return this.#order;
   }
 }

@@ -47,6 +47,7 @@ class CountCopy {
   #blockOf = new Map();
   #listeners = new Set();
   #refreshing;
+  #storing = Promise.resolve();
 
   constructor(id, cacheKey) {
     Object.assign(this, { id, cacheKey, path: `/stock-counts/${id}` });
@@ -113,12 +114,17 @@ class CountCopy {
 
   async #fetchChanges() {
     const read = (cursor) => api.get(`${this.path}/changes`, { params: { since: this.#since, cursor } });
-    const pages = [await read()];
-    while (pages.at(-1).nextCursor) pages.push(await read(pages.at(-1).nextCursor));
-    const { lines, since, nextCursor, ...count } = pages[0];
+    let page = await read();
+    const { lines, since, nextCursor, ...count } = page;
+    const blocks = new Set();
+    // Each page is taken in once the request for the next has left, so that phone and server work side by side.
+    const takeSoon = async (taken) => {
+      await new Promise((resolve) => setTimeout(resolve));
+      this.#take(taken).forEach((block) => blocks.add(block));
+    };
+    while (page) [page] = await Promise.all([page.nextCursor && read(page.nextCursor), takeSoon(page.lines)]);
     this.savedAt = Date.now();
     if (since === this.#since) return since;
-    const blocks = this.#take(pages.flatMap((page) => page.lines));
     [this.count, this.#since] = [count, since];
     this.#announce();
     await this.#store(blocks);
@@ -137,8 +143,9 @@ class CountCopy {
     return new Set(keys.map((key) => this.#blockOf.get(key)));
   }
 
-  // The head goes last, so that it never claims more than the blocks hold.
-  async #store(blocks) {
+  // Blocks go one at a time, so that the screen answers in between. The head goes last, so that it never claims more
+  // than the blocks hold.
+  #store(blocks) {
     const head = {
       fields: FIELDS.join(),
       count: this.count,
@@ -146,8 +153,11 @@ class CountCopy {
       blockCount: this.#blocks.length,
     };
     const linesOf = (block) => packed(this.#blocks[block].map(this.list.received));
-    await Promise.all([...blocks].map((block) => writeCache(`${this.cacheKey}/${block}`, linesOf(block))));
-    await writeCache(this.cacheKey, head, this.savedAt);
+    this.#storing = this.#storing.then(async () => {
+      for (const block of blocks) await writeCache(`${this.cacheKey}/${block}`, linesOf(block));
+      await writeCache(this.cacheKey, head, this.savedAt);
+    });
+    return this.#storing;
   }
 
   #announce() {

@@ -1,4 +1,4 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
+import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
 import { dotted } from '../../domain/words';
 import { useAge } from '../hooks/useAge';
 import { useHasLasted } from '../hooks/useHasLasted';
@@ -19,7 +19,7 @@ export function ConnectionBar({ staleSince }) {
   const [colors, navigation, route] = [useColors(), useNavigation(), useRoute()];
   const online = useOnline();
   const age = useAge(staleSince);
-  const { waiting, refused } = useUnsentWork();
+  const { waiting, refused } = useUnsentWork({ isInSight: useIsFocused() });
   const isHeldUp = useHasLasted(waiting > 0, UNSENT_AFTER_MS);
   if (online && !age && !refused && !isHeldUp) return null;
 

@@ -1,5 +1,8 @@
-import { useMemo } from 'react';
-import { useOutbox } from '../stores/outbox';
+import { useMemo, useSyncExternalStore } from 'react';
+import { outboxItems, useOutbox } from '../stores/outbox';
+
+// The screens under the one on top catch up when they come back into sight.
+const OUT_OF_SIGHT = () => () => {};
 
 /** A draft counts once however often it was saved, and not at all if it was deleted before the server had it. */
 function piecesOfWork(items) {
@@ -8,8 +11,8 @@ function piecesOfWork(items) {
 }
 
 /** The outbox as a person counts it. `warning` is what to say before they sign out or switch company, if anything. */
-export function useUnsentWork() {
-  const queued = useOutbox((outbox) => outbox.items);
+export function useUnsentWork({ isInSight = true } = {}) {
+  const queued = useSyncExternalStore(isInSight ? useOutbox.subscribe : OUT_OF_SIGHT, outboxItems);
   return useMemo(() => {
     const items = piecesOfWork(queued);
     const refused = items.filter((item) => item.refusal).length;

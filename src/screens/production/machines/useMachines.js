@@ -1,4 +1,5 @@
 import { useEffect, useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { LIMITS } from '../../../../domain/limits';
 import { afterTaps } from '../../../../domain/machines/board';
 import { serverNow } from '../../../api/serverClock';
@@ -15,7 +16,7 @@ export const useReasons = () =>
 /** The read of every machine, as it stands after this phone's unsent `taps`, which each machine also lists. */
 export function useMachines() {
   const pages = usePages('/machines', { limit: LIMITS.pageSize }, LIVE);
-  const outbox = useOutbox(({ items }) => items);
+  const taps = useOutbox(useShallow(({ items }) => items.filter(isTap)));
   const { items: known, staleSince, loadMore } = pages;
   // Read now, so that the reasons are on the phone by the time there is no signal.
   useReasons();
@@ -25,7 +26,6 @@ export function useMachines() {
 
   const items = useMemo(() => {
     if (!known) return undefined;
-    const taps = outbox.filter(isTap);
     const waiting = taps.filter(({ refusal }) => !refusal).map(({ stop }) => stop);
     const over = staleSince
       ? known.flatMap(({ stops }) => stops).filter(({ end }) => Date.parse(end) < serverNow())
@@ -34,6 +34,6 @@ export function useMachines() {
       ...machine,
       taps: taps.filter(({ stop }) => stop.machineId === machine.id),
     }));
-  }, [known, outbox, staleSince]);
+  }, [known, taps, staleSince]);
   return { ...pages, items };
 }

@@ -1,6 +1,7 @@
 // One person's way through a count: the line on top, what they have typed for it, and where a tap or a scan leads.
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { createStore } from 'zustand';
+import { shallow } from 'zustand/shallow';
 import { BASE_UNIT, findScanned, readTyped, splitScan } from '../../../../domain/counts/keying';
 import { placeKey } from '../../../../domain/counts/stockCount';
 import { Decimal } from '../../../../domain/decimal';
@@ -10,6 +11,8 @@ import { currentScope } from '../../../stores/session';
 import { readStored } from '../../../stores/storage';
 
 const NOTHING_TYPED = { typed: {}, typedAt: null, problem: null };
+
+const keptOf = ({ key, typed, typedAt, addsOne, paperTime }) => ({ key, typed, typedAt, addsOne, paperTime });
 
 const now = () => new Date().toISOString();
 
@@ -22,9 +25,9 @@ export class Counter {
     const storageKey = `typed/${scope}/stock-counts/${copy.id}`;
     const [kept] = await readStored([storageKey]);
     const store = createStore(() => ({ ...NOTHING_TYPED, filter: 'uncounted', storing: 0, ...kept }));
-    store.subscribe(({ key, typed, typedAt, addsOne, paperTime }) =>
-      storeWork(storageKey, { key, typed, typedAt, addsOne, paperTime }).catch(flashError),
-    );
+    store.subscribe((state, before) => {
+      if (!shallow(keptOf(state), keptOf(before))) storeWork(storageKey, keptOf(state)).catch(flashError);
+    });
     return Object.assign(new Counter(), { scope, copy, list: copy.list, format, store, set: store.setState });
   }
 
