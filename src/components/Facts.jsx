@@ -8,8 +8,8 @@ export const Facts = ({ facts, size = 14 }) => (
   <Stack gap="xs">
     {facts
       .filter((fact) => fact?.[1])
-      .map(([label, value, onPress]) => (
-        <Tappable key={`${label} ${value}`} onPress={onPress} style={{ justifyContent: 'center' }}>
+      .map(([label, value, onPress], index) => (
+        <Tappable key={index} onPress={onPress} style={{ justifyContent: 'center' }}>
           <Row>
             <Text size={size} tone="muted" style={{ maxWidth: '60%' }}>
               {label}

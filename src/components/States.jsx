@@ -1,12 +1,14 @@
-import { StyleSheet } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useColors } from '../theme/styles';
 import { SPACE } from '../theme/tokens';
 import { Button } from './Button';
 import { IconCircle } from './Icon';
 import { Stack } from './Layout';
 import { Text } from './Text';
 
-export const Loading = () => <ActivityIndicator accessibilityLabel="Loading" style={styles.state} />;
+export const Loading = () => (
+  <ActivityIndicator accessibilityLabel="Loading" color={useColors().action} style={styles.state} />
+);
 
 /** An icon, a sentence and perhaps a button, where there is nothing else to show. */
 export const EmptyState = ({ icon, tone, title, text, action }) => (

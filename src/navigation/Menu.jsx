@@ -30,10 +30,14 @@ export function Menu({ navigation, state }) {
   useEffect(() => useSession.subscribe(announceNewRole), []);
   const current = getFocusedRouteNameFromRoute(state.routes[0]) ?? HOME.name;
 
-  // Whatever the menu opens lies directly on Home, so Back leads there.
+  // Whatever the menu opens lies directly on Home, so Back leads there. Home keeps its key, or it would be built anew.
   function open(name) {
-    const routes = [...new Set([HOME.name, name])].map((screen) => ({ name: screen }));
-    navigation.dispatch(CommonActions.reset({ routes: [{ name: state.routes[0].name, state: { routes } }] }));
+    const [stack] = navigation.getState().routes;
+    const home = { name: HOME.name, key: stack.state?.routes.find((route) => route.name === HOME.name)?.key };
+    const routes = name === HOME.name ? [home] : [home, { name }];
+    navigation.dispatch(
+      CommonActions.reset({ routes: [{ name: stack.name, key: stack.key, state: { routes } }] }),
+    );
     navigation.closeDrawer();
   }
   const rowOf = ({ name, menu }, props) => (

@@ -13,3 +13,7 @@ export function themedStyles(build) {
     return useTheme().dark ? dark : light;
   };
 }
+
+/** A style for each value of a prop. On the web, a sheet's styles are far quicker to draw than ones written inline. */
+export const stylesFor = (values, styleOf) =>
+  StyleSheet.create(Object.fromEntries(values.map((value) => [value, styleOf(value)])));

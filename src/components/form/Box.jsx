@@ -12,11 +12,15 @@ import { Text } from '../Text';
 
 const HEIGHT = TARGET + SPACE.xs;
 
+// Paper would animate a floating label, which these boxes lack, after every keystroke.
+const STILL = { animation: { scale: 0 } };
+
 export function Input({ icon, suffix, error, style, ...props }) {
   const styles = useStyles();
   return (
     <TextInput
       mode="outlined"
+      theme={STILL}
       left={icon && <TextInput.Icon icon={icon} size={20} disabled aria-hidden />}
       right={suffix ? <TextInput.Affix text={suffix} /> : null}
       {...props}

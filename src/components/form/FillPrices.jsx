@@ -1,12 +1,11 @@
 import { useState } from 'react';
-import { useFormContext } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { pricesOn } from '../../../domain/masters/priceList';
 import { counted, listed } from '../../../domain/words';
 import { useFormat, useToday } from '../../hooks/useCompany';
 import { Button } from '../Button';
 import { RecordPicker } from '../list/RecordPicker';
 import { Notice } from '../Notice';
-import { useFormValue } from './scope';
 
 const MOST_NAMED = 3;
 
@@ -16,9 +15,10 @@ export function FillPrices() {
   const [format, today] = [useFormat(), useToday()];
   const [picking, setPicking] = useState(false);
   const [outcome, setOutcome] = useState(null);
-  const lines = useFormValue('lines');
+  const hasLines = useWatch({ name: 'lines', compute: (lines) => lines?.length > 0 });
 
   function fill(list) {
+    const lines = getValues('lines');
     const day = getValues('date') || today;
     const priceOf = pricesOn(list, day);
     const missing = lines
@@ -40,7 +40,7 @@ export function FillPrices() {
     );
   }
 
-  if (!lines?.length) return null;
+  if (!hasLines) return null;
   return (
     <>
       <Button icon="tag-outline" label="Fill prices from a list" onPress={() => setPicking(true)} />

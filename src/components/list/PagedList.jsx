@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 import { COLUMN, SPACE } from '../../theme/tokens';
 import { EmptyState, Loading, Waiting } from '../States';
@@ -18,28 +18,26 @@ function Footer({ pages: { items, hasMore, staleSince, isCutShort } }) {
   ) : null;
 }
 
-/** The rows of `usePages`, loading more as they scroll. `empty` holds the props of an EmptyState. */
-export function PagedList({
-  pages,
-  renderItem,
-  keyOf = (item) => item.id,
-  header,
-  empty,
-  gap = 'm',
-  ...list
-}) {
+const idOf = (item) => item.id;
+
+/**
+ * The rows of `usePages`, loading more as they scroll. `empty` holds the props of an EmptyState. While `renderItem`
+ * stays the same function, only the rows that change are drawn again.
+ */
+export function PagedList({ pages, renderItem, keyOf = idOf, header, empty, gap = 'm', ...list }) {
   const [refreshing, setRefreshing] = useState(false);
   async function refresh() {
     setRefreshing(true);
     await pages.refetch();
     setRefreshing(false);
   }
+  const renderCell = useCallback(({ item }) => <Cell gap={gap}>{renderItem(item)}</Cell>, [gap, renderItem]);
   return (
     <FlashList
       {...list}
       data={pages.items ?? []}
       keyExtractor={keyOf}
-      renderItem={({ item }) => <Cell gap={gap}>{renderItem(item)}</Cell>}
+      renderItem={renderCell}
       ListHeaderComponent={header ? <Cell gap="m">{header}</Cell> : null}
       ListEmptyComponent={pages.items ? <EmptyState {...empty} /> : <Waiting read={pages} />}
       ListFooterComponent={<Footer pages={pages} />}

@@ -1,20 +1,29 @@
+import { startTransition, useState } from 'react';
 import { TextInput } from 'react-native-paper';
 import { Input } from '../form/Box';
 
-export const SearchBox = ({ label = 'Search', value, onChange, ...props }) => (
-  <Input
-    {...props}
-    accessibilityLabel={label}
-    placeholder={label}
-    value={value}
-    onChangeText={onChange}
-    icon="magnify"
-    autoCapitalize="none"
-    autoCorrect={false}
-    returnKeyType="search"
-    maxLength={200}
-    right={
-      value ? <TextInput.Icon icon="close" accessibilityLabel="Clear" onPress={() => onChange('')} /> : null
-    }
-  />
-);
+/** It starts from `value` and then holds its own text, so a letter shows at once, however long the results take to draw. */
+export function SearchBox({ label = 'Search', value = '', onChange, autoFocus }) {
+  const [text, setText] = useState(value);
+  function type(typed) {
+    setText(typed);
+    startTransition(() => onChange(typed));
+  }
+  return (
+    <Input
+      accessibilityLabel={label}
+      placeholder={label}
+      value={text}
+      onChangeText={type}
+      icon="magnify"
+      autoFocus={autoFocus}
+      autoCapitalize="none"
+      autoCorrect={false}
+      returnKeyType="search"
+      maxLength={200}
+      right={
+        text ? <TextInput.Icon icon="close" accessibilityLabel="Clear" onPress={() => type('')} /> : null
+      }
+    />
+  );
+}

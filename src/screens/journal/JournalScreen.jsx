@@ -17,20 +17,23 @@ const NO_ENTRIES = {
   text: 'Every change to stock or payables is posted here by itself.',
 };
 
+const EntryCard = ({ entry }) => (
+  <RecordCard
+    title={entry.sourceNumber}
+    subtitle={entry.memo}
+    note={useFormat().date(entry.date)}
+    onPress={useOpener()(entry.sourceType, entry.sourceId)}
+  >
+    <EntryTable lines={entry.lines} />
+  </RecordCard>
+);
+
+const renderEntry = (entry) => <EntryCard entry={entry} />;
+
 /** The route's params are the API's filters. */
 export function JournalScreen({ navigation, route: { params: filters = {} } }) {
-  const [format, opener, today] = [useFormat(), useOpener(), useToday()];
+  const today = useToday();
   const pages = usePages('/journal-entries', filters);
-  const renderEntry = (entry) => (
-    <RecordCard
-      title={entry.sourceNumber}
-      subtitle={entry.memo}
-      note={format.date(entry.date)}
-      onPress={opener(entry.sourceType, entry.sourceId)}
-    >
-      <EntryTable lines={entry.lines} />
-    </RecordCard>
-  );
   const header = (
     <Stack gap="m">
       <ReconciliationCard />

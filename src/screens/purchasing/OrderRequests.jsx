@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useFormContext } from 'react-hook-form';
 import { Button, IconButton } from '../../components/Button';
 import { Labelled } from '../../components/form/Fields';
 import { useField, useSetValues, useValue } from '../../components/form/scope';
@@ -15,7 +16,8 @@ function orderLineFor({ productId, productName, productCode, unitId, unitCode, q
 /** The approved requests that an order is made from. Adding one brings its lines. */
 export function OrderRequests() {
   const { value: ids, onChange: setIds, error } = useField('requestIds');
-  const [numbers, lines] = [useValue('requestNumbers'), useValue('lines')];
+  const numbers = useValue('requestNumbers');
+  const { getValues } = useFormContext();
   const setValues = useSetValues();
   const [picking, setPicking] = useState(false);
   const read = useFilledFrom('fromRequest', {
@@ -24,7 +26,7 @@ export function OrderRequests() {
       !ids.includes(request.id) && {
         requestIds: [...ids, request.id],
         requestNumbers: [...numbers, request.number],
-        lines: [...lines, ...request.lines.map(orderLineFor)],
+        lines: [...getValues('lines'), ...request.lines.map(orderLineFor)],
       },
   });
 

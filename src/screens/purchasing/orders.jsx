@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { isPositive } from '../../../domain/decimal';
 import { OPEN_ORDER_STATUSES, orderTotal, purchaseOrder } from '../../../domain/documents/purchaseOrder';
 import { typedDecimal } from '../../../domain/fields';
@@ -11,6 +12,7 @@ import { ReferenceField, WarehouseField } from '../../components/form/ReferenceF
 import { useValue } from '../../components/form/scope';
 import { RecordCard } from '../../components/list/RecordCard';
 import { useCompany, useFormat } from '../../hooks/useCompany';
+import { useDebounced } from '../../hooks/useDebounced';
 import { statusChips } from '../shared/describe';
 import { OrderRequests } from './OrderRequests';
 
@@ -30,19 +32,22 @@ function lineSummary(line, format, order) {
   };
 }
 
-function OrderTotal() {
+function typedTotal(lines, decimals) {
   const figure = (typed) => typedDecimal(typed) ?? '0';
-  const lines = useValue('lines').map(({ qty, price, taxPct }) => ({
+  const figuresOf = ({ qty, price, taxPct }) => ({
     qty: figure(qty),
     price: figure(price),
     taxPct: figure(taxPct),
-  }));
-  return (
-    <RecordCard
-      title="Total with tax"
-      figure={useFormat().money(orderTotal(lines, useCompany().currencyDecimals))}
-    />
-  );
+  });
+  return orderTotal(lines.map(figuresOf), decimals);
+}
+
+/** Added up in a pause, so that a keystroke takes no longer in a long order. */
+function OrderTotal() {
+  const lines = useDebounced(useValue('lines'));
+  const { currencyDecimals } = useCompany();
+  const total = useMemo(() => typedTotal(lines, currencyDecimals), [lines, currencyDecimals]);
+  return <RecordCard title="Total with tax" figure={useFormat().money(total)} />;
 }
 
 export const purchaseOrders = {

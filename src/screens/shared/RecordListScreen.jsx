@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { useCallback } from 'react';
 import { ENTITIES } from '../../../domain/references';
 import { plural } from '../../../domain/words';
 import { Button } from '../../components/Button';
@@ -14,10 +14,9 @@ import { useOpener } from '../../hooks/useOpener';
 import { usePages } from '../../hooks/useRead';
 import { useSearch } from '../../hooks/useSearch';
 
-// A keystroke in the search redraws only the cards that change.
-const ListedCard = memo(function ListedCard({ description: { entity, cardOf }, record }) {
+function ListedCard({ description: { entity, cardOf }, record }) {
   return <RecordCard {...cardOf(record, useFormat())} onPress={useOpener()(entity, record.id)} />;
-});
+}
 
 /** The list of any entity. The route's params are the API's filters, and `about` says in words what they select. */
 export function RecordListScreen({ description, navigation, route }) {
@@ -30,6 +29,7 @@ export function RecordListScreen({ description, navigation, route }) {
   const standing = isDocument && filters.status && { standing: true };
   const params = { ...listParams, ...filters, ...standing, q };
   const pages = useWithDrafts(entity, usePages(`/${entity}`, params), params);
+  const renderCard = useCallback((record) => <ListedCard {...{ description, record }} />, [description]);
 
   const mayAdd = (description.Fields ?? description.Form) && can(`write:${entity}`);
   const isNarrowed = q || Object.values(filters).some(Boolean);
@@ -64,7 +64,7 @@ export function RecordListScreen({ description, navigation, route }) {
       <PagedList
         pages={pages}
         header={ListHeader && pages.items && <ListHeader records={pages.items} />}
-        renderItem={(record) => <ListedCard {...{ description, record }} />}
+        renderItem={renderCard}
         empty={isNarrowed ? NOTHING_FOUND : { icon, title: `No ${plural(noun)} yet`, text: emptyText }}
       />
     </Screen>

@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { dotted } from '../../../domain/words';
 import { ListTools, NOTHING_FOUND } from '../../components/list/ListTools';
 import { PagedList } from '../../components/list/PagedList';
@@ -18,20 +19,23 @@ export function StockByWarehouseScreen({ navigation, route }) {
   const pages = usePages('/stock-balances', { warehouseId, q });
   const hasSeveral = warehouses.options.length > 1;
 
-  const renderBalance = (balance) => (
-    <RecordCard
-      title={balance.productName}
-      subtitle={balance.productCode}
-      figure={format.qty(balance.qtyBase, balance.productUnit)}
-      note={format.money(balance.value)}
-      facts={[
-        ['Shelf', dotted(hasSeveral && !warehouseId && balance.warehouseName, balance.shelfCode)],
-        ['Average cost', format.price(balance.avgCost)],
-      ]}
-      onPress={() =>
-        navigation.push('stock-moves', { productId: balance.productId, warehouseId: balance.warehouseId })
-      }
-    />
+  const renderBalance = useCallback(
+    (balance) => (
+      <RecordCard
+        title={balance.productName}
+        subtitle={balance.productCode}
+        figure={format.qty(balance.qtyBase, balance.productUnit)}
+        note={format.money(balance.value)}
+        facts={[
+          ['Shelf', dotted(hasSeveral && !warehouseId && balance.warehouseName, balance.shelfCode)],
+          ['Average cost', format.price(balance.avgCost)],
+        ]}
+        onPress={() =>
+          navigation.push('stock-moves', { productId: balance.productId, warehouseId: balance.warehouseId })
+        }
+      />
+    ),
+    [format, hasSeveral, warehouseId, navigation],
   );
   const noStock = {
     icon: 'package-variant',
