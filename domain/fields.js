@@ -1,7 +1,7 @@
 // The building blocks of every schema. Forms and the server validate with the same ones.
 import { z } from 'zod';
 import { Decimal, decimalsIn, isNegative, isPositive, isTooLarge, isZero, QTY_DECIMALS } from './decimal.js';
-import { LONGEST_FIGURE, readFigure } from './figures.js';
+import { LONGEST_FIGURE, readFigure } from './writtenFigures.js';
 import { LIMITS } from './limits.js';
 
 const FLOAT_DIGITS = 15;

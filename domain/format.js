@@ -3,7 +3,7 @@ import { TZDate } from '@date-fns/tz';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { amountText, isPositive, priceText, qtyText } from './decimal.js';
-import { swapMarks } from './figures.js';
+import { swapMarks } from './writtenFigures.js';
 
 const NOTHING = '–';
 

@@ -1,4 +1,4 @@
-import { LONGEST_FIGURE, readingsOf } from '../figures.js';
+import { LONGEST_FIGURE, readingsOf } from '../writtenFigures.js';
 
 // A spreadsheet saves 1408 as 1.41E+03 if that is how it shows it.
 const notANumber = (text) =>

@@ -13,10 +13,9 @@ const FAULTS_OF_ONE_ITEM = [413, 422];
 
 const listeners = new Map();
 
-/** Takes the replies to one `kind` of item, in place of reading everything on screen again. Gives an unsubscribe. */
+/** Takes the replies to one `kind` of item, in place of reading everything on screen again. */
 export function onSent(kind, listener) {
   listeners.set(kind, listener);
-  return () => listeners.get(kind) === listener && listeners.delete(kind);
 }
 
 function nextBatch() {

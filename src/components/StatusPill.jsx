@@ -14,7 +14,8 @@ const STATUSES = {
 const toneOf = (status) =>
   Object.keys(STATUSES).find((tone) => STATUSES[tone].split(' ').includes(status)) ?? 'muted';
 
-export function StatusPill({ status, tone = toneOf(status) }) {
+export function StatusPill({ status }) {
+  const tone = toneOf(status);
   const pill = { borderRadius: RADIUS.round, paddingHorizontal: SPACE.m, paddingVertical: SPACE.xs };
   return (
     <View style={[pill, { backgroundColor: useColors()[`${tone}Tint`] }]}>

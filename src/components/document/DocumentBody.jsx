@@ -26,7 +26,7 @@ function Lines({ type, document, problems }) {
     Object.entries(problems ?? {}).map(([path, message]) => [Number(path.split('.')[1]), message]),
   );
   return (
-    <Card title={type.linesTitle ?? 'Lines'} aside={<Text tone="muted">{document.lines.length}</Text>}>
+    <Card title="Lines" aside={<Text tone="muted">{document.lines.length}</Text>}>
       <Stack>
         {document.lines.map(
           (line, index) =>

@@ -1,6 +1,6 @@
 // The one look of every input: a text box, a box that opens a choice, and a date.
 import { TextInput } from 'react-native-paper';
-import { swapMarks } from '../../../domain/figures';
+import { swapMarks } from '../../../domain/writtenFigures';
 import { USES_DECIMAL_COMMA } from '../../hooks/useCompany';
 import { DateInput } from '../../platform/DateInput';
 import { REGULAR } from '../../theme/fonts';
