@@ -10,6 +10,7 @@ import { CreateCompanyScreen } from '../screens/account/CreateCompanyScreen';
 import { SignInScreen } from '../screens/account/SignInScreen';
 import { scopeOf, useSession } from '../stores/session';
 import { Menu } from './Menu';
+import { ScreenBoundary } from './ScreenBoundary';
 import { allowedTo, HOME, SCREENS } from './screens';
 
 const Drawer = createDrawerNavigator();
@@ -36,7 +37,9 @@ const Screens = () => (
       <Stack.Screen key={name} name={name}>
         {(routeProps) => (
           <InMenu value={Boolean(menu) && isTopLevel(routeProps)}>
-            <Component {...props} {...routeProps} />
+            <ScreenBoundary>
+              <Component {...props} {...routeProps} />
+            </ScreenBoundary>
           </InMenu>
         )}
       </Stack.Screen>

@@ -44,3 +44,10 @@ test('a posted delivery note leads on to its shipment', async () => {
   await phone.sees('In transit');
   assert.equal((await company.get(`/delivery-notes/${note.id}`)).status, 'shipped');
 });
+
+test('half a link spoils one screen, and Back leads Home', async () => {
+  const phone = await open({ as: await Company.open(server), screen: 'purchase-orders/view' });
+  await phone.sees('This could not be shown');
+  await phone.tap('Back');
+  await phone.sees('Quick actions');
+});
