@@ -2,8 +2,8 @@ import { unique } from '../../domain/collections.js';
 import { LIMITS } from '../../domain/limits.js';
 import { rowsByPage } from '../../domain/pages.js';
 import { plotted } from '../../domain/reports/charts.js';
+import { sliceOf } from '../db/paging.js';
 import { withNames } from '../services/records/names.js';
-import { sliceOf } from '../services/records/slices.js';
 import { csvFile } from './csv.js';
 
 /** Gives `pageAt(cursor)`. A report that gives no `nextCursor` has given every row, so it is read once and cut up. */

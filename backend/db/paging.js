@@ -4,7 +4,7 @@ import { date, id } from '../../domain/fields.js';
 import { invalidField } from '../../domain/refusal.js';
 
 /** What a cursor may hold for each SQL type. */
-export const CURSOR_VALUES = {
+const CURSOR_VALUES = {
   text: z.string().regex(/^[^\0\ud800-\udfff]*$/u),
   bigint: z.int(),
   numeric: z.string().regex(/^-?\d{1,60}(\.\d{1,30})?$/),
@@ -45,10 +45,9 @@ export async function pageOf(query, { keys, descending = false }, { cursor, limi
   };
 }
 
-/** Applies each `[column, operator, value]` whose value was given. */
-export const filtered = (query, conditions) =>
-  conditions.reduce(
-    (narrowed, [column, operator, value]) =>
-      value == null ? narrowed : narrowed.where(column, operator, value),
-    query,
-  );
+/** One page of rows that have all been read already. Its cursor is a position among them. */
+export function sliceOf(rows, { cursor, limit = Infinity }) {
+  const [start] = cursor ? readCursor(cursor, ['bigint']) : [0];
+  const end = start + limit;
+  return { rows: rows.slice(start, end), nextCursor: end < rows.length ? writeCursor([end]) : null };
+}

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { companySchema, currencyDecimalsOf } from '../../../domain/company.js';
 import { conflictInField } from '../../../domain/refusal.js';
 import { companyContext } from '../context.js';
+import { documentsWithStatus } from '../documents/rows.js';
 import { openAccounts } from '../ledger/accounts.js';
 import { addUsualReasons } from '../machines/masters.js';
 import { warehouses } from '../masters/places.js';
@@ -48,11 +49,7 @@ export async function createCompany(runtime, userId, input) {
 
 // A count tells a back-dated move by when its day ended, so a new zone would change what it expects.
 async function checkNoOpenCount(context) {
-  const count = await fromCompany(context, 'documents')
-    .select('number')
-    .where((where) => where.and({ entity: 'stock-counts', status: 'open' }))
-    .limit(1)
-    .executeTakeFirst();
+  const [count] = await documentsWithStatus(context, 'stock-counts', 'open');
   if (!count) return;
   const message = `Finalize or cancel ${count.number} before changing the time zone`;
   throw conflictInField('timeZone', 'in_use', message);

@@ -2,8 +2,8 @@
 import { sql } from 'kysely';
 import { isCounted } from '../../../domain/counts/line.js';
 import { qtyText } from '../../../domain/decimal.js';
-import { filtered, pageOf } from '../../db/paging.js';
-import { tableOf } from '../../db/sql.js';
+import { pageOf } from '../../db/paging.js';
+import { filtered, tableOf } from '../../db/sql.js';
 import { updateDocument } from '../documents/rows.js';
 import { fromCompany } from '../records/tables.js';
 import { loadLines, PLACE_COLUMNS } from './lines.js';

@@ -3,7 +3,7 @@ import { groupBy } from '../../../domain/collections.js';
 import { assess, bookQty } from '../../../domain/counts/line.js';
 import { placeKey, seesFigures } from '../../../domain/counts/stockCount.js';
 import { amountText, qtyText } from '../../../domain/decimal.js';
-import { companyKey, isAnyOf, rowsOf, tableOf } from '../../db/sql.js';
+import { companyKey, isAnyOf, rowsOf, tableOf, textRowsOf } from '../../db/sql.js';
 import { happenedAt } from '../ledger/reversal.js';
 
 export const PLACE_COLUMNS = { productId: 'uuid', shelfId: 'uuid' };
@@ -17,25 +17,16 @@ function rowsOfCount(company, count, table, places) {
     lateral (${all} and product_id = wanted.product_id and shelf_id = wanted.shelf_id offset 0) found)`;
 }
 
-// Many rows reach us faster as one JSON value. Each is an array of text, so no figure becomes a float.
-async function textRows(db, columns, from, order) {
-  const [{ rows }] = await rowsOf(
-    db,
-    sql`select json_agg(array[${columns}]::text[] order by ${order}) as rows from ${from}`,
-  );
-  return rows ?? [];
-}
-
 async function readLines({ db, company }, count, places) {
-  const rows = await textRows(
+  const rows = await textRowsOf(
     db,
     sql`l.product_id, p.code, p.name, p.base_unit_id, u.code, l.shelf_id, s.code,
       l.revision, l.system_qty, l.note, l.unit_cost, l.value, l.shelved_qty`,
     sql`${rowsOfCount(company, count, 'count_lines', places)} l,
       lateral (select * from products where company_id = l.company_id and id = l.product_id limit 1) p,
       lateral (select * from units where company_id = l.company_id and id = p.base_unit_id limit 1) u,
-      lateral (select * from shelves where company_id = l.company_id and id = l.shelf_id limit 1) s`,
-    sql`s.sort_key, p.sort_key`,
+      lateral (select * from shelves where company_id = l.company_id and id = l.shelf_id limit 1) s
+      order by s.sort_key, p.sort_key`,
   );
   return rows.map(
     ([productId, productCode, productName, baseUnitId, productUnit, shelfId, shelfCode, ...own]) => {
@@ -56,12 +47,11 @@ async function readLines({ db, company }, count, places) {
 const inMilliseconds = (column) => sql`(extract(epoch from ${sql.ref(column)}) * 1000)::bigint`;
 
 async function readEntries({ db, company }, count, places) {
-  const rows = await textRows(
+  const rows = await textRowsOf(
     db,
     sql`id, product_id, shelf_id, kind, qty, counted_by,
       ${sql.join(['countedAt', 'claimedAt', 'receivedAt'].map(inMilliseconds))}`,
-    sql`${rowsOfCount(company, count, 'count_entries', places)} e`,
-    sql`seq`,
+    sql`${rowsOfCount(company, count, 'count_entries', places)} e order by seq`,
   );
   return rows.map(([id, productId, shelfId, kind, qty, countedBy, ...times], seq) => {
     const [countedAt, claimedAt, receivedAt] = times.map((time) => time && new Date(Number(time)));

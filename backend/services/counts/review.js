@@ -5,12 +5,12 @@ import { isDifferent } from '../../../domain/counts/line.js';
 import { placeKey } from '../../../domain/counts/stockCount.js';
 import { amountsAsText, Decimal, ZERO } from '../../../domain/decimal.js';
 import { against, journalLines } from '../../../domain/ledger/entry.js';
+import { sliceOf } from '../../db/paging.js';
 import { companyKey, rowsOf, tableOf } from '../../db/sql.js';
 import { documentsWithStatus } from '../documents/rows.js';
 import { listAccounts } from '../ledger/accounts.js';
 import { lastIncomingMoves } from '../ledger/costs.js';
 import { POOL_COLUMNS } from '../ledger/load.js';
-import { sliceOf } from '../records/slices.js';
 import { checkSeesFigures } from './access.js';
 import { loadLines, presentLines } from './lines.js';
 

@@ -1,10 +1,11 @@
 import { sql } from 'kysely';
 import { id } from '../../../domain/fields.js';
+import { HEADER_FIELDS } from './rows.js';
 
-/** The `conditions` for filters on fields that the server sets. A reversal has its original's results as its details. */
+/** The `conditions` for filters on fields that the server sets. */
 export const inHeader = (...fields) =>
   Object.fromEntries(
-    fields.map((field) => [field, (value) => sql`(details || results) ->> ${sql.lit(field)} = ${value}`]),
+    fields.map((field) => [field, (value) => sql`${HEADER_FIELDS} ->> ${sql.lit(field)} = ${value}`]),
   );
 
 /** Every list can find a reversal by its original, and the other way round. */

@@ -2,11 +2,11 @@ import { sql } from 'kysely';
 import { indexBy } from '../../../domain/collections.js';
 import { LIMITS } from '../../../domain/limits.js';
 import { REFERENCES } from '../../../domain/references.js';
-import { filtered, pageOf, writeCursor } from '../../db/paging.js';
-import { isAnyOf } from '../../db/sql.js';
+import { pageOf, writeCursor } from '../../db/paging.js';
+import { contains, filtered, isAnyOf } from '../../db/sql.js';
 import { matchesWords } from '../masters/rows.js';
 import { fromCompany, tableFor } from '../records/tables.js';
-import { documentOf, presentAll } from './rows.js';
+import { documentOf, presentAll, STANDS } from './rows.js';
 
 const LINES_PER_PAGE = 2 * LIMITS.documentLines;
 
@@ -14,9 +14,6 @@ const HEADER_COLUMNS = (
   'id seq number status date details results history lineCount reversalOfId reversedById version ' +
   'createdBy createdAt postedBy postedAt'
 ).split(' ');
-
-/** Neither reversed nor a reversal, for a query on documents. */
-export const STANDS = sql`(reversed_by_id is null and reversal_of_id is null)`;
 
 /** A header field must match; where the header has no such field, any line may point to the id. */
 function matchesFilter({ company }, type, field, value) {
@@ -40,9 +37,8 @@ function matchesSearch({ company }, type, q) {
         select id::text from ${sql.table(tableFor(REFERENCES.get(field).entity))}
         where company_id = ${company.id} and ${matchesWords('searchText', q)})`,
     );
-  return sql`(
-    strpos(lower(concat_ws(' ', ${sql.join([sql`number`, ...texts])})), lower(${q})) > 0
-    or ${sql.join(named, sql` or `)})`;
+  const ownText = sql`concat_ws(' ', ${sql.join([sql`number`, ...texts])})`;
+  return sql`(${sql.join([contains(ownText, q), ...named], sql` or `)})`;
 }
 
 /** A reversed document keeps its status, but is no longer open or in transit. */

@@ -8,6 +8,12 @@ import { runPrepared } from '../../db/prepared.js';
 import { isAnyOf } from '../../db/sql.js';
 import { fromCompany, onRecord } from '../records/tables.js';
 
+/** Neither reversed nor a reversal, for a query on documents. */
+export const STANDS = sql`(reversed_by_id is null and reversal_of_id is null)`;
+
+/** All of a document's header in SQL. What is in an original's results is in its reversal's details. */
+export const HEADER_FIELDS = sql`(details || results)`;
+
 const withResults = (lines, lineResults) =>
   lineResults ? lines.map((line, index) => ({ ...line, ...lineResults[index] })) : lines;
 

@@ -2,7 +2,8 @@ import { setImmediate as letOthersIn } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { accountName } from '../../../domain/accounts.js';
 import { amountText } from '../../../domain/decimal.js';
-import { filtered, readCursor, writeCursor } from '../../db/paging.js';
+import { readCursor, writeCursor } from '../../db/paging.js';
+import { contains, filtered } from '../../db/sql.js';
 import { fromCompany } from '../records/tables.js';
 
 const ENTRIES_PER_STEP = 10_000;
@@ -20,7 +21,7 @@ const SOURCE_NUMBER = sql`(select number from documents where company_id = e.com
 const touchesAccount = ({ company }, code) => sql`exists (select from ${OWN_LINES}
   and l.account_id = (select id from accounts where company_id = ${company.id} and code = ${code}) offset 0)`;
 
-const matchesSearch = (q) => sql`strpos(lower(e.memo || ' ' || ${SOURCE_NUMBER}), lower(${q})) > 0`;
+const matchesSearch = (q) => contains(sql`e.memo || ' ' || ${SOURCE_NUMBER}`, q);
 
 const inOrder = (entries, { oldestFirst }) =>
   entries.orderBy('date', oldestFirst ? 'asc' : 'desc').orderBy('seq', oldestFirst ? 'asc' : 'desc');

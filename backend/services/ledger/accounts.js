@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { accountName, ACCOUNTS } from '../../../domain/accounts.js';
-import { conflict, invalidField } from '../../../domain/refusal.js';
+import { conflictInField, invalidField } from '../../../domain/refusal.js';
 import { fromCompany, onRecord } from '../records/tables.js';
 
 export const openAccounts = ({ db, company }) =>
@@ -59,7 +59,7 @@ export async function updateAccountMap(context, codes) {
     const twin = accounts.find((other) => other.code === code && other.id !== id);
     if (twin) {
       const message = `${accountName(key)} and ${twin.name} cannot share the code ${code}`;
-      throw conflict('duplicate', message, { [key]: message });
+      throw conflictInField(key, 'duplicate', message);
     }
     await onRecord(context.db.updateTable('accounts'), context.company, id).set({ code }).execute();
   }

@@ -5,7 +5,7 @@ import { isZero } from '../../../domain/decimal.js';
 import { firstUnsoundDay } from '../../../domain/ledger/backdating.js';
 import { shortagesIn } from '../../../domain/ledger/moves.js';
 import { poolKey } from '../../../domain/ledger/stockPool.js';
-import { conflict } from '../../../domain/refusal.js';
+import { conflict, conflictInField } from '../../../domain/refusal.js';
 import { rowsOf, tableOf } from '../../db/sql.js';
 import { withNames } from '../records/names.js';
 import { lastIncomingMoves } from './costs.js';
@@ -13,7 +13,7 @@ import { POOL_COLUMNS } from './load.js';
 
 const MOST_NAMED = 100;
 
-const badDate = (code, message) => conflict(code, message, { date: message });
+const badDate = (code, message) => conflictInField('date', code, message);
 
 const namesOf = (context, { productId, warehouseId, countId }) =>
   withNames(context, { productId, warehouseId, countId });

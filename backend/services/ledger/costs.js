@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { indexBy } from '../../../domain/collections.js';
 import { poolKey } from '../../../domain/ledger/stockPool.js';
 import { rowsOf, tableOf } from '../../db/sql.js';
+import { STANDS } from '../documents/rows.js';
 import { POOL_COLUMNS } from './load.js';
 
 /**
@@ -17,7 +18,7 @@ export async function lastIncomingMoves({ db, company }, pools) {
           select * from stock_moves
           where company_id = ${company.id} and product_id = wanted.product_id and kind = 'in'
           order by warehouse_id = wanted.warehouse_id desc, seq desc offset 0) m
-        where (select reversed_by_id is null and reversal_of_id is null from documents
+        where (select ${STANDS} from documents
           where company_id = m.company_id and id = m.source_id)
         limit 1) last`,
   );

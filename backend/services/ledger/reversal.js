@@ -3,6 +3,7 @@ import { mirrorOf } from '../../../domain/ledger/mirror.js';
 import { conflict } from '../../../domain/refusal.js';
 import { listed } from '../../../domain/words.js';
 import { rowsOf } from '../../db/sql.js';
+import { STANDS } from '../documents/rows.js';
 import { fromCompany } from '../records/tables.js';
 import { post } from './post.js';
 
@@ -34,7 +35,7 @@ const countsSince = (company, document) => sql`
 
 const usersOfItsCost = (company, document) => sql`
   select number from documents
-  where company_id = ${company.id} and reversed_by_id is null and reversal_of_id is null and id = any(array(
+  where company_id = ${company.id} and ${STANDS} and id = any(array(
     select distinct later.source_id from (
       select product_id, warehouse_id, min(seq) as seq from stock_moves
       where company_id = ${company.id} and source_id = ${document.id} and kind = 'in'

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { amountsAsText, qtyText, sum } from '../../../domain/decimal.js';
-import { filtered } from '../../db/paging.js';
+import { filtered } from '../../db/sql.js';
 import { fromCompany } from '../records/tables.js';
 import { NOTE_WEIGHT } from './cargo.js';
 

@@ -2,7 +2,7 @@ import { dayOf } from '../../../domain/dates.js';
 import { downtimeOf, stopsIn } from '../../../domain/machines/figures.js';
 import { shiftCount } from '../../../domain/machines/workingHours.js';
 import { invalidField } from '../../../domain/refusal.js';
-import { filtered } from '../../db/paging.js';
+import { filtered } from '../../db/sql.js';
 import { fromCompany } from '../records/tables.js';
 import { keptStops } from './stopRows.js';
 import { companyPeriod, stopSpans } from './stopSpans.js';

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { dayStart, shiftDay } from '../../../domain/dates.js';
-import { filtered, pageOf } from '../../db/paging.js';
+import { pageOf } from '../../db/paging.js';
+import { contains, filtered } from '../../db/sql.js';
 import { matchesWords } from '../masters/rows.js';
 import { fromCompany } from '../records/tables.js';
 import { allStops, keptStops, stopOf, withReason } from './stopRows.js';
@@ -17,7 +18,7 @@ export const STOP_STATUSES = Object.keys(WITH_STATUS);
 function mentioning(context, q) {
   const named = (table) => fromCompany(context, table).select('id').where(matchesWords('searchText', q));
   return sql`(d.machine_id in ${named('machines')} or d.reason_id in ${named('downtimeReasons')}
-    or strpos(lower(d.note), lower(${q})) > 0)`;
+    or ${contains(sql`d.note`, q)})`;
 }
 
 /** Latest first, except that coming stops are listed soonest first. `from` and `to` take every stop they touch. */

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { groupBy } from '../../../domain/collections.js';
 import { DAY } from '../../../domain/dates.js';
 import { periodOf } from '../../../domain/machines/period.js';
-import { filtered } from '../../db/paging.js';
+import { filtered } from '../../db/sql.js';
 import { REASON_NAME, stopsDuring } from './stopRows.js';
 
 export const companyPeriod = ({ company: { timeZone }, now }, from, to) =>

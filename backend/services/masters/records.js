@@ -2,7 +2,8 @@
 import { randomUUID } from 'node:crypto';
 import { ENTITIES } from '../../../domain/references.js';
 import { conflict, conflictInField, notFound } from '../../../domain/refusal.js';
-import { filtered, pageOf } from '../../db/paging.js';
+import { pageOf } from '../../db/paging.js';
+import { filtered } from '../../db/sql.js';
 import { changesTo } from '../records/changes.js';
 import { relink, usedInMessage, usesOf } from '../records/links.js';
 import { resolveReferences } from '../records/references.js';

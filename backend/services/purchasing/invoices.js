@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { amountsAsText } from '../../../domain/decimal.js';
 import { invoiceStatus } from '../../../domain/purchasing/invoices.js';
-import { filtered, pageOf } from '../../db/paging.js';
+import { pageOf } from '../../db/paging.js';
 import { runPrepared } from '../../db/prepared.js';
-import { companyKey } from '../../db/sql.js';
-import { STANDS } from '../documents/list.js';
+import { companyKey, contains, filtered } from '../../db/sql.js';
+import { STANDS } from '../documents/rows.js';
 import { blockedBy } from '../ledger/reversal.js';
 import { matchesWords } from '../masters/rows.js';
 import { fromCompany } from '../records/tables.js';
@@ -64,7 +64,7 @@ const hasStatus = (status, today) =>
     void: sql`void`,
   })[status];
 
-const matchesSearch = ({ company }, q) => sql`(strpos(lower(number), lower(${q})) > 0 or supplier_id in (
+const matchesSearch = ({ company }, q) => sql`(${contains(sql`number`, q)} or supplier_id in (
   select id from suppliers where company_id = ${companyKey(company)} and ${matchesWords('searchText', q)}))`;
 
 const receivedInto = ({ company }, warehouseId) => sql`receipt_id in (select owner_id from record_links

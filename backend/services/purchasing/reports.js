@@ -1,16 +1,13 @@
 // A reversal counts on its own date, as in the journal, so both reports agree with the payable account on any day.
 import { sql } from 'kysely';
 import { amountsAsText, amountText, isPositive, sum } from '../../../domain/decimal.js';
-import { filtered } from '../../db/paging.js';
-import { companyKey, rowsOf } from '../../db/sql.js';
+import { companyKey, filtered, rowsOf } from '../../db/sql.js';
+import { HEADER_FIELDS } from '../documents/rows.js';
 import { withNames } from '../records/names.js';
 import { fromCompany } from '../records/tables.js';
 import { matchingInvoices } from './invoices.js';
 
 const SIGN = sql`(case when reversal_of_id is null then 1 else -1 end)`;
-
-// What posting worked out is in an original's results, and in its reversal's details.
-const FIELDS = sql`(details || results)`;
 
 function tabulated({ currencyDecimals }, rows, amounts) {
   const totalOf = (key) => [
@@ -38,7 +35,7 @@ export async function readPurchasing(context, query) {
     'entity',
     'date',
     sql`(details ->> 'supplierId')::uuid`.as('supplierId'),
-    sql`${SIGN} * (${FIELDS} ->> 'total')::numeric`.as('total'),
+    sql`${SIGN} * (${HEADER_FIELDS} ->> 'total')::numeric`.as('total'),
   ]);
   const totalOf = (entity) => sql`coalesce(sum(total) filter (where entity = ${entity}), 0)`;
   const groups = await rowsOf(
@@ -64,7 +61,7 @@ export async function readPurchasing(context, query) {
 const reducedAfter = ({ company }, day) => sql`
   select part."invoiceId" as id, ${SIGN} * case entity
     when 'goods-receipts' then -part.total when 'purchase-returns' then part.total else part.amount end as amount
-  from documents, jsonb_to_recordset(coalesce(${FIELDS} -> 'allocations', jsonb_build_array(${FIELDS})))
+  from documents, jsonb_to_recordset(coalesce(${HEADER_FIELDS} -> 'allocations', jsonb_build_array(${HEADER_FIELDS})))
     as part("invoiceId" uuid, amount numeric, total numeric)
   where company_id = ${companyKey(company)} and entity in ('goods-receipts', 'purchase-returns', 'supplier-payments')
     and status = 'posted' and date > ${day}`;

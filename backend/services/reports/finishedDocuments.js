@@ -2,8 +2,7 @@
 import { sql } from 'kysely';
 import { amountsAsText, qtyText } from '../../../domain/decimal.js';
 import { date as dateField } from '../../../domain/fields.js';
-import { filtered } from '../../db/paging.js';
-import { rowsOf } from '../../db/sql.js';
+import { filtered, rowsOf } from '../../db/sql.js';
 import { fromCompany } from '../records/tables.js';
 
 const dayIn = (dayField) => sql`results ->> ${sql.lit(dayField)}`;

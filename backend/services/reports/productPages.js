@@ -2,7 +2,7 @@
 import { setImmediate as letOthersIn } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { sum } from '../../../domain/decimal.js';
-import { companyKey, rowsOf } from '../../db/sql.js';
+import { companyKey, rowsOf, textRowsOf } from '../../db/sql.js';
 import { cursorAt, movedSince } from './reading.js';
 
 export const inWarehouse = (warehouseId) => (warehouseId ? sql`warehouse_id = ${warehouseId}` : sql`true`);
@@ -20,16 +20,6 @@ export const byWarehouse = (company, rows) => sql`
 export const NO_ROWS = { rows: [], nextCursor: null };
 
 const PRODUCT_FIELDS = ['productId', 'productName', 'productCode', 'productUnit'];
-
-/** A statement's rows as arrays of text. They come as one value, which the driver reads far quicker than many rows. */
-async function textsOf(db, statement, fields) {
-  const row = sql`array[${sql.join(fields.map((field) => sql`${sql.ref(field)}::text`))}]`;
-  const [{ texts }] = await rowsOf(
-    db,
-    sql`select to_json(array(select ${row} from (${statement}) rows)) as texts`,
-  );
-  return texts;
-}
 
 function recordOf(fields, texts) {
   const record = {};
@@ -54,11 +44,11 @@ export async function pageOfProducts({ db, company }, reading, rowsOfProduct, fi
     where (p.sort_key, found.place collate "C") >= (${reading.sortKey}, ${reading.place})
     order by p.sort_key, found.place collate "C" limit ${most}`;
 
+  const columns = sql.join([...shown, 'sortKey', 'place'].map((field) => sql.ref(field)));
   const rows = [];
   for (let from = reading; from; await letOthersIn()) {
-    rows.push(
-      ...(await textsOf(db, step(from.sortKey, limit + 1 - rows.length), [...shown, 'sortKey', 'place'])),
-    );
+    const found = sql`(${step(from.sortKey, limit + 1 - rows.length)}) rows`;
+    rows.push(...(await textRowsOf(db, columns, found)));
     if (rows.length > limit) break;
     [from] = await rowsOf(
       db,

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { amountText, Decimal, qtyText, unitCostText } from '../../../domain/decimal.js';
-import { filtered, pageOf, readCursor, writeCursor } from '../../db/paging.js';
-import { inSnapshot } from '../../db/sql.js';
+import { pageOf, readCursor, writeCursor } from '../../db/paging.js';
+import { filtered, inSnapshot } from '../../db/sql.js';
 import { matchesWords } from '../masters/rows.js';
 import { fromCompany } from '../records/tables.js';
 
