@@ -1,5 +1,5 @@
 import { groupBy } from '../collections.js';
-import { compareCodes, naturalKey } from '../shelves.js';
+import { compareCodes, naturalKey } from '../sorting.js';
 import { folded } from '../search.js';
 import { isCounted, isDifferent, isFlagged, withUnsent } from './line.js';
 import { placeKey } from './stockCount.js';

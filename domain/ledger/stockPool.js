@@ -1,5 +1,5 @@
 import { Decimal, isPositive, min, share, ZERO } from '../decimal.js';
-import { compareCodes } from '../shelves.js';
+import { compareCodes } from '../sorting.js';
 
 export const poolKey = ({ productId, warehouseId }) => `${productId}/${warehouseId}`;
 

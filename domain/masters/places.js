@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { id, optional, text } from '../fields.js';
 
+export const GENERAL_SHELF = 'GENERAL';
+
 export const warehouseSchema = z.object({ name: text(), address: optional(text(500)) });
 
 export const shelfSchema = z.object({ warehouseId: id, code: text(60) });

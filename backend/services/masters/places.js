@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { id } from '../../../domain/fields.js';
-import { shelfSchema, warehouseSchema } from '../../../domain/masters/places.js';
+import { GENERAL_SHELF, shelfSchema, warehouseSchema } from '../../../domain/masters/places.js';
 import { conflict, invalidField } from '../../../domain/refusal.js';
-import { GENERAL_SHELF } from '../../../domain/shelves.js';
 import { rowsOf } from '../../db/sql.js';
 import { fromCompany } from '../records/tables.js';
 import { createRecord, deleteRecord } from './records.js';

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { folded, searchable } from '../../../domain/search.js';
-import { naturalKey } from '../../../domain/shelves.js';
+import { naturalKey } from '../../../domain/sorting.js';
 
 const SORTED_LENGTH = 120;
 

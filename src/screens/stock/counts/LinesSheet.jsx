@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { findOnShelf } from '../../../../domain/counts/keying';
 import { LINE_FILTERS } from '../../../../domain/counts/lineList';
 import { searchTextOf, withWords } from '../../../../domain/savedLists';
-import { compareCodes } from '../../../../domain/shelves';
+import { compareCodes } from '../../../../domain/sorting';
 import { Chips } from '../../../components/Chips';
 import { ListRow } from '../../../components/list/ListRow';
 import { ListTools, NOTHING_FOUND } from '../../../components/list/ListTools';

@@ -1,5 +1,3 @@
-export const GENERAL_SHELF = 'GENERAL';
-
 /** Sorts codes as people read them, A-2 before A-10, by putting each number's length in front of it. */
 export const naturalKey = (code) =>
   code.toLowerCase().replace(/0*(\d+)/g, (_, digits) => `${String(digits.length).padStart(2, '0')}${digits}`);
