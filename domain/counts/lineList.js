@@ -90,7 +90,9 @@ export class LineList {
 
   #show(keys) {
     for (const key of keys) {
-      const [before, received, unsent] = [this.line(key), this.received(key), this.#unsent.get(key)];
+      const before = this.line(key);
+      const received = this.received(key);
+      const unsent = this.#unsent.get(key);
       const known = received ?? unsent?.line;
       const line = known && unsent ? withUnsent(known, unsent.body) : known;
       if (before) this.#count(before, -1);

@@ -16,7 +16,9 @@ const UNSENT_AFTER_MS = 5000;
 
 /** Says that the server is out of reach and how old the data on screen is, and leads to any unsent work. */
 export function ConnectionBar({ staleSince }) {
-  const [colors, navigation, route] = [useColors(), useNavigation(), useRoute()];
+  const colors = useColors();
+  const navigation = useNavigation();
+  const route = useRoute();
   const online = useOnline();
   const age = useAge(staleSince);
   const { waiting, refused } = useUnsentWork({ isInSight: useIsFocused() });

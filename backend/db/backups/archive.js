@@ -13,7 +13,8 @@ const timestamp = () => new Date().toISOString().replace(/[:.]/g, '-');
 
 /** Others wait only while the files are copied, not while the copy is packed. Gives the backup's path. */
 export async function backUp(db, { dataDir, backupDir }, kind) {
-  const [copy, file] = [join(dataDir, 'backup.copy'), join(backupDir, `${kind}-${timestamp()}.tar.gz`)];
+  const copy = join(dataDir, 'backup.copy');
+  const file = join(backupDir, `${kind}-${timestamp()}.tar.gz`);
   const discardCopy = () => fs.promises.rm(copy, { recursive: true, force: true });
   const pack = (draft) =>
     tar.create({ file: draft, cwd: copy, gzip: true, portable: true, mode: 0o600 }, ['.']);

@@ -8,7 +8,9 @@ import { FolderInUse, lockFolder, makePrivateFolder } from '../dataFolder.js';
 import { backUp } from './archive.js';
 
 const DAILIES_KEPT = 7;
-const [POLL_MS, HOUR_MS, DAY_MS] = [500, 3_600_000, 86_400_000];
+const POLL_MS = 500;
+const HOUR_MS = 3_600_000;
+const DAY_MS = 86_400_000;
 
 const mailboxIn = (dataDir) => ({
   request: join(dataDir, 'backup.request'),
@@ -44,7 +46,8 @@ async function answerRequest(db, settings) {
 
 /** Backs up once a day, and on request. A database that `isNew` has nothing to keep for its first hour. Gives a stop. */
 export function scheduleBackups(db, settings, { isNew }) {
-  let [stopped, nextLook] = [false, Date.now() + (isNew ? HOUR_MS : 0)];
+  let stopped = false;
+  let nextLook = Date.now() + (isNew ? HOUR_MS : 0);
   const noteFailure = ({ message }) => logger.error(`A backup failed: ${message}`);
   const running = (async () => {
     for (; !stopped; await sleep(POLL_MS)) {

@@ -83,7 +83,8 @@ function journalWrites({ company, now }, { source, date, memo, lines }) {
 /** Writes a whole posting in one statement. The company's row is locked, so its sequence numbers are ours to move on. */
 export async function writePosting(context, posting) {
   const { company, db } = context;
-  const [hasMoves, hasEntry] = [posting.moves.length > 0, posting.lines.length > 0];
+  const hasMoves = posting.moves.length > 0;
+  const hasEntry = posting.lines.length > 0;
   if (!hasMoves && !hasEntry) return;
   company.lastMoveSeq += posting.moves.length;
   company.lastEntrySeq += Number(hasEntry);

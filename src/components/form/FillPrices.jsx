@@ -12,7 +12,8 @@ const MOST_NAMED = 3;
 /** Fills the `price` of the form's `lines` from a price list, as of its `date`. A line with no price there keeps its own. */
 export function FillPrices() {
   const { getValues, setValue, clearErrors } = useFormContext();
-  const [format, today] = [useFormat(), useToday()];
+  const format = useFormat();
+  const today = useToday();
   const [picking, setPicking] = useState(false);
   const [outcome, setOutcome] = useState(null);
   const hasLines = useWatch({ name: 'lines', compute: (lines) => lines?.length > 0 });

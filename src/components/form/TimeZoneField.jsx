@@ -19,7 +19,8 @@ const UTC = { name: 'UTC', countryName: 'Coordinated Universal Time', mainCities
 const shownName = (zone) => zone?.replaceAll('_', ' ');
 
 function choiceOf({ name, countryName, mainCities, alternativeName, group }) {
-  const [title, subtitle] = [shownName(name), dotted(countryName, mainCities.join(', '))];
+  const title = shownName(name);
+  const subtitle = dotted(countryName, mainCities.join(', '));
   return {
     id: name,
     title,
@@ -41,7 +42,7 @@ function ZonePicker({ onPick, onClose }) {
         pages={{ items, refetch: () => {} }}
         gap={null}
         renderItem={({ id, title, subtitle }) => (
-          <ListRow {...{ title, subtitle }} onPress={() => onPick(id)} />
+          <ListRow title={title} subtitle={subtitle} onPress={() => onPick(id)} />
         )}
         empty={{ ...NOTHING_FOUND, text: 'Try your country, or the nearest large city.' }}
       />

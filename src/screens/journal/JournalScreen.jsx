@@ -48,7 +48,7 @@ export function JournalScreen({ navigation, route: { params: filters = {} } }) {
     : NO_ENTRIES;
   return (
     <Screen title="Journal" staleSince={pages.staleSince} scroll={false} footer={footer}>
-      <PagedList {...{ pages, header, empty }} renderItem={renderEntry} />
+      <PagedList pages={pages} header={header} empty={empty} renderItem={renderEntry} />
     </Screen>
   );
 }

@@ -37,7 +37,7 @@ export function OrderRequests() {
   }
   const hint = ids.length > 0 && 'Removing a request leaves its lines on the order';
   return (
-    <Labelled label="Requests" {...{ error, hint }}>
+    <Labelled label="Requests" error={error} hint={hint}>
       {ids.map((id, index) => (
         <Row key={id}>
           <Text grow>{numbers[index]}</Text>

@@ -29,7 +29,10 @@ export function RecordListScreen({ description, navigation, route }) {
   const standing = isDocument && filters.status && { standing: true };
   const params = { ...listParams, ...filters, ...standing, q };
   const pages = useWithDrafts(entity, usePages(`/${entity}`, params), params);
-  const renderCard = useCallback((record) => <ListedCard {...{ description, record }} />, [description]);
+  const renderCard = useCallback(
+    (record) => <ListedCard description={description} record={record} />,
+    [description],
+  );
 
   const mayAdd = (description.Fields ?? description.Form) && can(`write:${entity}`);
   const isNarrowed = q || Object.values(filters).some(Boolean);

@@ -30,7 +30,9 @@ function useDownFirst(machines) {
 function Board({ pages }) {
   const [status, setStatus] = useState();
   const [typed, setTyped] = useState('');
-  const [can, opener, { buttonFor, sheet }] = [useCan(), useOpener(), useStopButton()];
+  const can = useCan();
+  const opener = useOpener();
+  const { buttonFor, sheet } = useStopButton();
   const machines = useDownFirst(pages.items);
   const groups = groupBy(machines, (machine) => (machine.archived ? 'archived' : machine.status));
   const chosen = status ? (groups.get(status) ?? []) : machines.filter(({ archived }) => !archived);
