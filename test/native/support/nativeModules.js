@@ -61,3 +61,6 @@ for (const name of [
   'supportedValuesOf',
 ])
   delete Intl[name];
+
+// Loading the app blocks Node for so long that it would reuse a connection that the server has since closed.
+require('node:http').globalAgent.keepAlive = false;
