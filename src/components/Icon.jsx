@@ -1,14 +1,15 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Icon as PaperIcon } from 'react-native-paper';
 import { useColors } from '../theme/styles';
 import { RADIUS } from '../theme/tokens';
 
 /** A picture beside words, which screen readers pass over. */
-export const Icon = ({ name, size = 20, tone = 'muted' }) => (
+export const Icon = memo(({ name, size = 20, tone = 'muted' }) => (
   <View aria-hidden>
     <PaperIcon source={name} size={size} color={useColors()[tone]} />
   </View>
-);
+));
 
 /** An icon in a circle of its own tint. */
 export function IconCircle({ name, size = 44, tone = 'action' }) {

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { Card } from '../../components/Card';
 import { Stack } from '../../components/Layout';
 import { MenuRow } from '../../components/MenuRow';
@@ -56,7 +57,7 @@ const ACTIONS = [
   },
 ];
 
-export function QuickActions() {
+export const QuickActions = memo(function QuickActions() {
   const navigation = useNavigation();
   const can = useCan();
   return (
@@ -74,4 +75,4 @@ export function QuickActions() {
       </Stack>
     </Card>
   );
-}
+});

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { OPEN_ORDER_STATUSES } from '../../../domain/documents/purchaseOrder';
 import { Card } from '../../components/Card';
@@ -37,7 +38,7 @@ const TILES = {
 };
 
 /** A tile for each figure that the server gave this role. */
-export function Tiles({ figures }) {
+export const Tiles = memo(function Tiles({ figures }) {
   const navigation = useNavigation();
   const format = useFormat();
   return (
@@ -69,7 +70,7 @@ export function Tiles({ figures }) {
         })}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, flexBasis: '40%', borderRadius: RADIUS.tile, gap: SPACE.s },

@@ -1,4 +1,5 @@
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { Notice } from '../../../components/Notice';
 import { useFormat } from '../../../hooks/useCompany';
 import { RefusedEntries } from './RefusedEntries';
@@ -6,7 +7,10 @@ import { RefusedEntries } from './RefusedEntries';
 /** What the counter must not overlook: a scan that led nowhere, a mode that is on, entries that were refused. */
 export function CountingNotices({ count, counter, onFound }) {
   const format = useFormat();
-  const { unknownCode, addsOne, paperTime } = useStore(counter.store);
+  const [unknownCode, addsOne, paperTime] = useStore(
+    counter.store,
+    useShallow((state) => [state.unknownCode, state.addsOne, state.paperTime]),
+  );
   const stop = (mode) => ({
     label: 'Stop',
     onPress: () => counter.settle() && counter.set({ [mode]: null }),

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { BASE_UNIT, readTyped, unitsOf } from '../../../../domain/counts/keying';
@@ -14,9 +15,10 @@ import { SPACE } from '../../../theme/tokens';
 import { Progress, progressText } from './Progress';
 
 /** The base unit's field stays in place from line to line, so the keyboard never closes. */
-function Quantities({ counter, line, input }) {
+const Quantities = memo(function Quantities({ counter, line, input }) {
   const format = useFormat();
-  const { typed, problem } = useStore(counter.store);
+  const typed = useStore(counter.store, (state) => state.typed);
+  const problem = useStore(counter.store, (state) => state.problem);
   const units = unitsOf(line);
   const total = units.length > 1 && readTyped(line, typed).qty;
   return (
@@ -64,7 +66,11 @@ function Quantities({ counter, line, input }) {
       ) : null}
     </>
   );
-}
+});
+
+const DetailsButton = memo(({ onPress }) => (
+  <IconButton icon="note-edit-outline" label="Note and history" onPress={onPress} />
+));
 
 function Standing({ line, onDetails }) {
   const format = useFormat();
@@ -107,7 +113,7 @@ export function CurrentLine({ counter, line, input, onDetails }) {
             )}
           </Text>
         </Stack>
-        <IconButton icon="note-edit-outline" label="Note and history" onPress={onDetails} />
+        <DetailsButton onPress={onDetails} />
       </Row>
       <Quantities counter={counter} line={line} input={input} />
       <Standing line={line} onDetails={onDetails} />
