@@ -49,7 +49,10 @@ export function startUpkeep(pool) {
   function start(work) {
     running ??= work()
       .catch(({ code }) => logger.warn({ code }, 'Database upkeep failed'))
-      .finally(() => ([running, checkedAt] = [null, performance.now()]));
+      .finally(() => {
+        running = null;
+        checkedAt = performance.now();
+      });
   }
 
   pool.on('release', () => {

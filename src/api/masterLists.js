@@ -1,4 +1,5 @@
 // Keeps every master list whole on the phone, seen or not, fetching only the parts that have changed.
+import { DAY, HOUR } from '../../domain/dates';
 import { MASTER_LISTS, partOf } from '../../domain/masters/lists';
 import { searchTextOf } from '../../domain/savedLists';
 import { naturalKey } from '../../domain/sorting';
@@ -11,8 +12,7 @@ import { queryClient } from './queries';
 
 // Stamps miss what a record borrows: names, such as a product's category, and the status of these short lists.
 const WITH_STATUS = ['machines', 'vehicles'];
-const HOUR_MS = 3600 * 1000;
-const fetchAllAfterMs = (entity) => (WITH_STATUS.includes(entity) ? 1 : 7 * 24) * HOUR_MS;
+const fetchAllAfterMs = (entity) => (WITH_STATUS.includes(entity) ? HOUR : 7 * DAY);
 
 const keyOf = (scope, name) => `${KEPT_LONGEST}${scope}/${name}`;
 

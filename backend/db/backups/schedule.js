@@ -2,6 +2,7 @@
 import fs from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { DAY, HOUR } from '../../../domain/dates.js';
 import { logger } from '../../logger.js';
 import { StartupError } from '../../startupError.js';
 import { FolderInUse, lockFolder, makePrivateFolder } from '../dataFolder.js';
@@ -9,8 +10,6 @@ import { backUp } from './archive.js';
 
 const DAILIES_KEPT = 7;
 const POLL_MS = 500;
-const HOUR_MS = 3_600_000;
-const DAY_MS = 86_400_000;
 
 const mailboxIn = (dataDir) => ({
   request: join(dataDir, 'backup.request'),
@@ -25,7 +24,7 @@ async function backUpIfDue(db, settings) {
     .sort()
     .reverse()
     .map((name) => join(backupDir, name));
-  if (newestFirst.length && Date.now() - fs.statSync(newestFirst[0]).mtimeMs < DAY_MS) return;
+  if (newestFirst.length && Date.now() - fs.statSync(newestFirst[0]).mtimeMs < DAY) return;
   await backUp(db, settings, 'daily');
   for (const old of newestFirst.slice(DAILIES_KEPT - 1)) fs.rmSync(old);
 }
@@ -47,13 +46,13 @@ async function answerRequest(db, settings) {
 /** Backs up once a day, and on request. A database that `isNew` has nothing to keep for its first hour. Gives a stop. */
 export function scheduleBackups(db, settings, { isNew }) {
   let stopped = false;
-  let nextLook = Date.now() + (isNew ? HOUR_MS : 0);
+  let nextLook = Date.now() + (isNew ? HOUR : 0);
   const noteFailure = ({ message }) => logger.error(`A backup failed: ${message}`);
   const running = (async () => {
     for (; !stopped; await sleep(POLL_MS)) {
       await answerRequest(db, settings).catch(noteFailure);
       if (Date.now() < nextLook) continue;
-      nextLook = Date.now() + HOUR_MS;
+      nextLook = Date.now() + HOUR;
       await backUpIfDue(db, settings).catch(noteFailure);
     }
   })();
