@@ -11,13 +11,15 @@ function piecesOfWork(items) {
 }
 
 /** The outbox as a person counts it. `warning` is what to say before they sign out or switch company, if anything. */
+export function unsentWorkIn(queued) {
+  const items = piecesOfWork(queued);
+  const refused = items.filter((item) => item.refusal).length;
+  const subject = items.length === 1 ? '1 change has' : `${items.length} changes have`;
+  const warning = `${subject} not been sent. Unsent work stays on this phone, hidden from others, until you are back in this company.`;
+  return { items, refused, waiting: items.length - refused, warning: items.length ? warning : null };
+}
+
 export function useUnsentWork({ isInSight = true } = {}) {
   const queued = useSyncExternalStore(isInSight ? useOutbox.subscribe : OUT_OF_SIGHT, outboxItems);
-  return useMemo(() => {
-    const items = piecesOfWork(queued);
-    const refused = items.filter((item) => item.refusal).length;
-    const subject = items.length === 1 ? '1 change has' : `${items.length} changes have`;
-    const warning = `${subject} not been sent. Unsent work stays on this phone, hidden from others, until you are back in this company.`;
-    return { items, refused, waiting: items.length - refused, warning: items.length ? warning : null };
-  }, [queued]);
+  return useMemo(() => unsentWorkIn(queued), [queued]);
 }
