@@ -4,8 +4,8 @@ import { test } from 'node:test';
 import { startBrowser } from '../support/browser.js';
 import { companyWithProduct } from '../support/company.js';
 import { countOfItems, findLine, isAt, keyIn } from '../support/counting.js';
-import { appIsKept } from '../support/network.js';
 import { startServer } from '../support/server.js';
+import { appIsKept } from '../support/waits.js';
 
 const server = await startServer();
 const open = await startBrowser(server);

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { startBrowser } from '../support/browser.js';
-import { appIsKept } from '../support/network.js';
 import { inMinutes, Plant } from '../support/plant.js';
 import { startServer } from '../support/server.js';
+import { appIsKept } from '../support/waits.js';
 
 const server = await startServer();
 const open = await startBrowser(server);

@@ -2,14 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { startBrowser } from '../support/browser.js';
 import { startNetwork } from '../support/network.js';
-import {
-  changeOrder,
-  FlourBuyer,
-  outboxIsEmpty,
-  readyForNoSignal,
-  typeOrder,
-} from '../support/offlineCompany.js';
+import { changeOrder, FlourBuyer, typeOrder } from '../support/offlineCompany.js';
 import { startServer } from '../support/server.js';
+import { outboxIsEmpty, readyForNoSignal } from '../support/waits.js';
 
 const server = await startServer();
 const network = await startNetwork(server);

@@ -3,14 +3,9 @@ import { test } from 'node:test';
 import { ENTITIES } from '../../domain/references.js';
 import { startBrowser } from '../support/browser.js';
 import { startNetwork } from '../support/network.js';
-import {
-  eventually,
-  FlourBuyer,
-  outboxIsEmpty,
-  readyForNoSignal,
-  storedKeys,
-} from '../support/offlineCompany.js';
+import { FlourBuyer } from '../support/offlineCompany.js';
 import { startServer } from '../support/server.js';
+import { eventually, outboxIsEmpty, readyForNoSignal, storedKeys } from '../support/waits.js';
 
 const server = await startServer();
 const network = await startNetwork(server);

@@ -2,14 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { startBrowser } from '../support/browser.js';
 import { startNetwork } from '../support/network.js';
-import {
-  changeOrder,
-  eventually,
-  FlourBuyer,
-  outboxIsEmpty,
-  readyForNoSignal,
-} from '../support/offlineCompany.js';
+import { changeOrder, FlourBuyer } from '../support/offlineCompany.js';
 import { startServer } from '../support/server.js';
+import { eventually, outboxIsEmpty, readyForNoSignal } from '../support/waits.js';
 
 const server = await startServer();
 const network = await startNetwork(server);

@@ -3,8 +3,9 @@ import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { startBrowser } from '../support/browser.js';
 import { startNetwork } from '../support/network.js';
-import { FlourBuyer, outboxIsEmpty, readyForNoSignal, typeOrder } from '../support/offlineCompany.js';
+import { FlourBuyer, typeOrder } from '../support/offlineCompany.js';
 import { startServer } from '../support/server.js';
+import { outboxIsEmpty, readyForNoSignal } from '../support/waits.js';
 
 const server = await startServer();
 const network = await startNetwork(server);

@@ -2,8 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { startBrowser } from '../support/browser.js';
 import { Company } from '../support/company.js';
-import { appIsKept, startNetwork } from '../support/network.js';
+import { startNetwork } from '../support/network.js';
 import { startServer } from '../support/server.js';
+import { appIsKept } from '../support/waits.js';
 
 const server = await startServer();
 const network = await startNetwork(server);

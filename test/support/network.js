@@ -62,6 +62,3 @@ export async function startNetwork(server) {
       }),
   };
 }
-
-/** Waits until the browser holds the app's files, and so can reload with no signal. */
-export const appIsKept = (phone) => phone.page.waitForFunction(() => navigator.serviceWorker.controller);

@@ -1,31 +1,4 @@
-import { setTimeout } from 'node:timers/promises';
 import { Company } from './company.js';
-import { appIsKept } from './network.js';
-
-const POLL_MS = 100;
-const POLLS = 600;
-
-/** Waits until `look` gives something, and gives that. */
-export async function eventually(look) {
-  for (let poll = 0; poll < POLLS; poll++) {
-    const found = await look();
-    if (found) return found;
-    await setTimeout(POLL_MS);
-  }
-  throw new Error(`Never came true: ${look}`);
-}
-
-export const storedKeys = async (phone, start) =>
-  (await phone.page.evaluate('Object.keys(localStorage)')).filter((key) => key.startsWith(start));
-
-export const outboxIsEmpty = (phone) => eventually(async () => !(await storedKeys(phone, 'outbox/')).length);
-
-/** Waits until the phone has the app and every master list, of which price lists come last. */
-export async function readyForNoSignal(phone) {
-  await appIsKept(phone);
-  await eventually(async () => (await storedKeys(phone, 'cache/')).some((key) => key.endsWith('/price-lists')));
-  return phone;
-}
 
 /** A bakery that buys flour from the mill. */
 export class FlourBuyer extends Company {
@@ -37,10 +10,14 @@ export class FlourBuyer extends Company {
   }
 
   draftOrder = (fields) =>
-    this.draft('purchase-orders', [{ product: this.flour, qty: 10, price: 2 }], { supplierId: this.supplier.id, ...fields });
+    this.draft('purchase-orders', [{ product: this.flour, qty: 10, price: 2 }], {
+      supplierId: this.supplier.id,
+      ...fields,
+    });
 
   /** Such as `['draft 10']`, oldest first. */
-  orders = async () => (await this.all('/purchase-orders')).map(({ status, lines }) => `${status} ${lines[0].qty}`).reverse();
+  orders = async () =>
+    (await this.all('/purchase-orders')).map(({ status, lines }) => `${status} ${lines[0].qty}`).reverse();
 }
 
 /** Fills a new order for flour, starting from the list of orders. */
