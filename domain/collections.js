@@ -23,3 +23,6 @@ export function firstRepeat(items, keyOf) {
   }
   return -1;
 }
+
+/** `{...base, ...more}` for code that runs once a line: a spread copy that then gains fields is many times slower. */
+export const merged = (base, more) => Object.assign({}, base, more);

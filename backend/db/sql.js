@@ -5,10 +5,20 @@ export const snakeCase = (name) => name.replace(/[A-Z]/g, (letter) => `_${letter
 // Values of these types need no quoting, which is most of the cost of sending a long array.
 const BARE_TYPES = ['uuid', 'numeric', 'bigint', 'int', 'date'];
 
-function arrayOf(values, type) {
+function encoded(values, type) {
   if (BARE_TYPES.includes(type)) return `{${values.map((value) => value?.toString() ?? 'null')}}`;
   const encode = type.startsWith('json') ? JSON.stringify : (value) => value.toJSON?.() ?? value;
   return values.map((value) => (value == null ? null : encode(value)));
+}
+
+// A long document's warehouse or shelf is sent once, not once a line.
+const LONG_COLUMN = 50;
+
+function columnOf(records, name, type) {
+  const values = records.map((record) => record[name]);
+  const isOneId = type === 'uuid' && values.length > LONG_COLUMN && values.every((id) => id === values[0]);
+  if (isOneId) return sql`array_fill(${values[0] ?? null}::uuid, array[${values.length}::int])`;
+  return sql`${encoded(values, type)}::${sql.raw(type)}[]`;
 }
 
 /**
@@ -16,14 +26,7 @@ function arrayOf(values, type) {
  * `tableOf('line', lines, {productId: 'uuid', qty: 'numeric'})` has the columns `line.product_id` and `line.qty`.
  */
 export function tableOf(alias, records, types, wrap = (array) => array) {
-  const columns = Object.entries(types).map(([name, type]) =>
-    wrap(
-      sql`${arrayOf(
-        records.map((record) => record[name]),
-        type,
-      )}::${sql.raw(type)}[]`,
-    ),
-  );
+  const columns = Object.entries(types).map(([name, type]) => wrap(columnOf(records, name, type)));
   return sql`unnest(${sql.join(columns)}) as ${sql.raw(`${alias}(${Object.keys(types).map(snakeCase)})`)}`;
 }
 

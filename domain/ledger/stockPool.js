@@ -1,3 +1,4 @@
+import { merged } from '../collections.js';
 import { Decimal, isPositive, min, share, ZERO } from '../decimal.js';
 import { compareCodes } from '../sorting.js';
 
@@ -5,7 +6,7 @@ export const poolKey = ({ productId, warehouseId }) => `${productId}/${warehouse
 
 const layerKey = ({ date, moveSeq }) => `${date}/${moveSeq}`;
 const oldestFirst = (a, b) => (a.date === b.date ? a.moveSeq - b.moveSeq : a.date < b.date ? -1 : 1);
-const withDecimalQty = (holding) => ({ ...holding, qty: Decimal(holding.qty) });
+const withDecimalQty = (holding) => merged(holding, { qty: Decimal(holding.qty) });
 
 /** Takes up to `qty` from shelves or layers in turn, and says how much came from each. */
 function draw(holdings, qty) {
@@ -23,7 +24,7 @@ function draw(holdings, qty) {
 }
 
 function add(holdings, key, identity, qty) {
-  const holding = holdings.get(key) ?? { ...identity, qty: ZERO };
+  const holding = holdings.get(key) ?? merged(identity, { qty: ZERO });
   holdings.set(key, Object.assign(holding, { qty: holding.qty.plus(qty), changed: true }));
 }
 

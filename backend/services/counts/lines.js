@@ -5,6 +5,7 @@ import { placeKey, seesFigures } from '../../../domain/counts/stockCount.js';
 import { amountText, qtyText } from '../../../domain/decimal.js';
 import { companyKey, isAnyOf, rowsOf, tableOf, textRowsOf } from '../../db/sql.js';
 import { happenedAt } from '../ledger/reversal.js';
+import { labelIn } from '../records/names.js';
 
 export const PLACE_COLUMNS = { productId: 'uuid', shelfId: 'uuid' };
 
@@ -20,11 +21,10 @@ function rowsOfCount(company, count, table, places) {
 async function readLines({ db, company }, count, places) {
   const rows = await textRowsOf(
     db,
-    sql`l.product_id, p.code, p.name, p.base_unit_id, u.code, l.shelf_id, s.code,
-      l.revision, l.system_qty, l.note, l.unit_cost, l.value, l.shelved_qty`,
+    sql`l.product_id, p.code, p.name, p.base_unit_id, ${labelIn(company, 'units', 'code', 'p.baseUnitId')},
+      l.shelf_id, s.code, l.revision, l.system_qty, l.note, l.unit_cost, l.value, l.shelved_qty`,
     sql`${rowsOfCount(company, count, 'count_lines', places)} l,
       lateral (select * from products where company_id = l.company_id and id = l.product_id limit 1) p,
-      lateral (select * from units where company_id = l.company_id and id = p.base_unit_id limit 1) u,
       lateral (select * from shelves where company_id = l.company_id and id = l.shelf_id limit 1) s
       order by s.sort_key, p.sort_key`,
   );

@@ -2,6 +2,7 @@
 // (`results`, `lineResults`), so that the database can freeze the first part. Everyone else sees the two merged.
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
+import { merged } from '../../../domain/collections.js';
 import { ENTITIES } from '../../../domain/references.js';
 import { notFound } from '../../../domain/refusal.js';
 import { runPrepared } from '../../db/prepared.js';
@@ -15,7 +16,7 @@ export const STANDS = sql`(reversed_by_id is null and reversal_of_id is null)`;
 export const HEADER_FIELDS = sql`(details || results)`;
 
 const withResults = (lines, lineResults) =>
-  lineResults ? lines.map((line, index) => ({ ...line, ...lineResults[index] })) : lines;
+  lineResults ? lines.map((line, index) => merged(line, lineResults[index])) : lines;
 
 export const documentOf = ({ companyId, seq, details, results, lines, lineResults, ...columns }) => ({
   ...columns,

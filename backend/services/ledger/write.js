@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
+import { merged } from '../../../domain/collections.js';
 import { isZero } from '../../../domain/decimal.js';
 import { runPrepared } from '../../db/prepared.js';
 import { unsizedTableOf } from '../../db/sql.js';
@@ -21,7 +22,7 @@ const changed = (pools, holdings) =>
   pools.flatMap((pool) =>
     [...pool[holdings].values()]
       .filter((holding) => holding.changed)
-      .map((holding) => ({ ...holding, productId: pool.productId, warehouseId: pool.warehouseId })),
+      .map((holding) => merged(holding, { productId: pool.productId, warehouseId: pool.warehouseId })),
   );
 
 function stockWrites({ company, now }, { source, date, pools, moves }) {

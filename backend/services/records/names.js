@@ -56,3 +56,8 @@ export async function withNames({ db, company }, reply) {
   });
   return reply;
 }
+
+/** SQL for a label from a short list, which is read once and not row by row. */
+export const labelIn = (company, table, label, idColumn) => sql`(
+  select jsonb_object_agg(id, ${sql.ref(label)}) from ${sql.table(table)} where company_id = ${companyKey(company)}
+) ->> ${sql.ref(idColumn)}::text`;

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { shiftDay } from '../../../domain/dates.js';
 import { amountText, sum, unitCostText } from '../../../domain/decimal.js';
 import { byWarehouse, NO_ROWS, pageOfProducts } from './productPages.js';
-import { readingAt } from './reading.js';
+import { PRODUCTS_PER_STEP, readingAt } from './reading.js';
 import { stockOfProduct, valueByDay } from './stockHistory.js';
 
 const FIELDS = ['warehouseId', 'warehouseName', 'qtyBase', 'value'];
@@ -19,6 +19,8 @@ export async function readInventoryValue(context, query) {
   const { warehouseId, asOf = query.to } = query;
   const decimals = context.company.currencyDecimals;
   const reading = await readingAt(context, query);
+  // Today's stock is read without its moves.
+  if (!asOf) reading.stepSize = PRODUCTS_PER_STEP;
   const days = await valueByDay(context, reading, { warehouseId, to: asOf });
   const holdings = holdingsOfProduct(context, reading, warehouseId, asOf);
   const page = days.length ? await pageOfProducts(context, reading, holdings, FIELDS) : NO_ROWS;

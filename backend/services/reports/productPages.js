@@ -3,14 +3,10 @@ import { setImmediate as letOthersIn } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { sum } from '../../../domain/decimal.js';
 import { companyKey, rowsOf, textRowsOf } from '../../db/sql.js';
+import { labelIn } from '../records/names.js';
 import { cursorAt, movedSince } from './reading.js';
 
 export const inWarehouse = (warehouseId) => (warehouseId ? sql`warehouse_id = ${warehouseId}` : sql`true`);
-
-/** SQL for a label from a short list, which is read once and not row by row. */
-const labelIn = (company, table, label, idColumn) => sql`(
-  select jsonb_object_agg(id, ${sql.ref(label)}) from ${sql.table(table)} where company_id = ${companyKey(company)}
-) ->> ${sql.ref(idColumn)}::text`;
 
 /** Names the warehouse on each of a product's `rows`, and orders them by it. */
 export const byWarehouse = (company, rows) => sql`

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { readCursor, writeCursor } from '../../db/paging.js';
 import { companyKey, rowsOf } from '../../db/sql.js';
 
-const PRODUCTS_PER_STEP = 5000;
+export const PRODUCTS_PER_STEP = 5000;
 const MOVES_PER_STEP = 20_000;
 
 /** How many products' moves can be read without holding others up. */
