@@ -25,10 +25,13 @@ function announceNewRole(session, before) {
 export function Menu({ navigation, state }) {
   const { company, user, role } = useSession();
   const groups = menuOf(role);
-  const [openTitle = groups.length > 2 ? null : groups[0].title, setOpenTitle] = useState();
   const { leave, sheet } = useLeaving();
   useEffect(() => useSession.subscribe(announceNewRole), []);
   const current = getFocusedRouteNameFromRoute(state.routes[0]) ?? HOME.name;
+  const isCurrent = ({ name }) => `${current}/`.startsWith(`${name}/`);
+  const usualGroup =
+    groups.find(({ screens }) => screens.some(isCurrent)) ?? (groups.length > 2 ? null : groups[0]);
+  const [openTitle = usualGroup?.title, setOpenTitle] = useState();
 
   // Whatever the menu opens lies directly on Home, so Back leads there. Home keeps its key, or it would be built anew.
   function open(name) {
@@ -41,7 +44,7 @@ export function Menu({ navigation, state }) {
     navigation.closeDrawer();
   }
   const rowOf = ({ name, menu }, props) => (
-    <MenuRow key={name} {...menu} {...props} selected={name === current} onPress={() => open(name)} />
+    <MenuRow key={name} {...menu} {...props} selected={isCurrent({ name })} onPress={() => open(name)} />
   );
 
   function groupOf({ title, icon, screens }) {

@@ -16,6 +16,45 @@ async function comesIntoView(phone, text) {
   await phone.page.waitForFunction(isOnTop, await phone.text(text).first().elementHandle());
 }
 
+test('the record under a finger is the one picked, though the search is answered meanwhile', async () => {
+  const company = await Company.open(server);
+  for (const name of ['Almonds', 'Barley']) await company.product(name);
+  const phone = await open({ as: company, screen: 'adjustments/form' });
+  await phone.tap('Add line');
+  await phone.button(/^Almonds/).tap({ trial: true });
+  const { x, y } = await phone.button(/^Almonds/).boundingBox();
+  const screen = await phone.page.context().newCDPSession(phone.page);
+
+  const answered = phone.page.waitForResponse(/q=Barley/);
+  await screen.send('Input.dispatchTouchEvent', {
+    type: 'touchStart',
+    touchPoints: [{ x: x + 20, y: y + 20 }],
+  });
+  await phone.fill({ Search: 'Barley' });
+  await answered;
+  await screen.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await phone.sees('Available: 0 pc', 'Almonds');
+  await phone.seesNo('Barley');
+});
+
+test('a missing product is made from the search, and the order goes on where it was', async () => {
+  const company = await Company.open(server);
+  await company.post('/suppliers', { name: 'Mill', paymentTermDays: 30 });
+  const phone = await open({ as: company, screen: 'suppliers' });
+  await phone.sees('Pay within 30 days');
+  await phone.visit('purchase-orders/form');
+  await phone.pick('Supplier', 'Mill');
+  await phone.tap('Add line');
+  await phone.tap('New product');
+  await phone.fill({ Code: 'R', Name: 'Rye' });
+  await phone.pick('Base unit', 'pc');
+  await phone.tap('Save');
+  await phone.tap(/^Rye/);
+  await phone.fill({ Quantity: '3', Price: '2' });
+  await phone.confirm('Confirm');
+  await phone.sees('Confirmed', 'Mill', '6.00 USD');
+});
+
 test('each refusal brings the first fault into view', async () => {
   const phone = await open({
     as: await Company.open(server),
@@ -48,6 +87,7 @@ test('a posted delivery note leads on to its shipment', async () => {
 test('half a link spoils one screen, and Back leads Home', async () => {
   const phone = await open({ as: await Company.open(server), screen: 'purchase-orders/view' });
   await phone.sees('This could not be shown');
+  assert.match(phone.crashes.splice(0).join(), /^TypeError/);
   await phone.tap('Back');
   await phone.sees('Quick actions');
 });

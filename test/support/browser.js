@@ -21,6 +21,10 @@ export async function openPhone(browser, url, { as, screen, ...options } = {}) {
   const context = await browser.newContext({ ...SMALL_PHONE, storageState, ...options });
   const phone = Object.assign(new Phone(await context.newPage(), url), { crashes: [] });
   phone.page.on('pageerror', (error) => phone.crashes.push(error.stack));
+  // A crash that a screen's boundary catches is only logged.
+  phone.page.on('console', (message) => {
+    if (message.type() === 'error' && /^\w*Error\b/.test(message.text())) phone.crashes.push(message.text());
+  });
   await phone.visit(screen);
   return phone;
 }

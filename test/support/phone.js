@@ -30,12 +30,11 @@ export class Phone {
     await this.tap(label);
     const sheet = this.page.getByRole('dialog').last();
     await sheet.getByRole('textbox').fill(name);
-    // The search's answer redraws the rows, which would lose a tap between the finger's down and up.
     await sheet
       .getByRole('button')
       .filter({ has: this.page.getByText(name, { exact: true }) })
       .first()
-      .dispatchEvent('click');
+      .tap();
   }
 
   /** Taps a button that asks first, and then the same button in the sheet that asks. */

@@ -1,4 +1,5 @@
 // The one look of every input: a text box, a box that opens a choice, and a date.
+import { TextInput as NativeInput } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { swapMarks } from '../../../domain/writtenFigures';
 import { USES_DECIMAL_COMMA } from '../../hooks/useCompany';
@@ -7,6 +8,7 @@ import { REGULAR } from '../../theme/fonts';
 import { themedStyles } from '../../theme/styles';
 import { RADIUS, SPACE, TARGET } from '../../theme/tokens';
 import { Icon } from '../Icon';
+import { Row } from '../Layout';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 
@@ -17,12 +19,21 @@ const STILL = { animation: { scale: 0 } };
 
 export function Input({ icon, suffix, error, style, ...props }) {
   const styles = useStyles();
+  // Paper's own affix hides while the box is empty, which is when the unit is needed most.
+  const withSuffix = (input) => (
+    <Row gap={null}>
+      <NativeInput {...input} style={[input.style, styles.beforeSuffix]} />
+      <Text tone="muted" numberOfLines={1} style={styles.suffix}>
+        {suffix}
+      </Text>
+    </Row>
+  );
   return (
     <TextInput
       mode="outlined"
       theme={STILL}
       left={icon && <TextInput.Icon icon={icon} size={20} disabled aria-hidden />}
-      right={suffix ? <TextInput.Affix text={suffix} /> : null}
+      render={suffix ? withSuffix : undefined}
       {...props}
       error={Boolean(error)}
       style={[styles.input, !props.multiline && { height: HEIGHT }, style]}
@@ -67,6 +78,8 @@ export function DateBox({ error, ...props }) {
 
 const useStyles = themedStyles((colors) => ({
   input: { backgroundColor: colors.card, fontSize: 16 },
+  beforeSuffix: { flex: 1, minWidth: 0, paddingRight: SPACE.xs },
+  suffix: { maxWidth: '55%', paddingRight: SPACE.m },
   outline: { borderRadius: RADIUS.field },
   box: {
     minHeight: HEIGHT,

@@ -24,7 +24,7 @@ const idOf = (item) => item.id;
  * The rows of `usePages`, loading more as they scroll. `empty` holds the props of an EmptyState. While `renderItem`
  * stays the same function, only the rows that change are drawn again.
  */
-export function PagedList({ pages, renderItem, keyOf = idOf, header, empty, gap = 'm', ...list }) {
+export function PagedList({ pages, renderItem, keyOf = idOf, header, footer, empty, gap = 'm', ...list }) {
   const [refreshing, setRefreshing] = useState(false);
   async function refresh() {
     setRefreshing(true);
@@ -39,8 +39,13 @@ export function PagedList({ pages, renderItem, keyOf = idOf, header, empty, gap 
       keyExtractor={keyOf}
       renderItem={renderCell}
       ListHeaderComponent={header ? <Cell gap="m">{header}</Cell> : null}
-      ListEmptyComponent={pages.items ? <EmptyState {...empty} /> : <Waiting read={pages} />}
-      ListFooterComponent={<Footer pages={pages} />}
+      ListEmptyComponent={!pages.items ? <Waiting read={pages} /> : empty ? <EmptyState {...empty} /> : null}
+      ListFooterComponent={
+        <>
+          <Footer pages={pages} />
+          {footer ? <Cell gap="m">{footer}</Cell> : null}
+        </>
+      }
       onEndReached={pages.loadMore}
       onEndReachedThreshold={2}
       onRefresh={refresh}
