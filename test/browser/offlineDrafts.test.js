@@ -59,7 +59,7 @@ test('unsent drafts are edited and deleted from their list, and arrive in order'
   network.cut();
   await saveUnsentOrder(phone, '1');
   await phone.tap('Back');
-  await phone.tap(/Mill Unsent/);
+  await phone.tap(/Unsent Mill/);
   await changeOrder(phone, '1,5');
   await phone.sees('1.5 pc', 'Unsent');
   await phone.tap('Back');
