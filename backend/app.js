@@ -24,10 +24,13 @@ const contentSecurityPolicy = {
   },
 };
 
+// Large chunks, since each one is a round trip to another thread.
+const COMPRESSION = { level: 1, threshold: '8kb', chunkSize: 128 * 1024 };
+
 /** `runtime` is `{db, signingKey, mailer, settings}`. */
 export function createApp(runtime) {
   const app = express().disable('etag').set('trust proxy', runtime.settings.trustedProxies);
-  app.use(helmet({ contentSecurityPolicy }), compression({ level: 1, threshold: '8kb' }));
+  app.use(helmet({ contentSecurityPolicy }), compression(COMPRESSION));
 
   let description;
   app.get('/health', (_request, response) => response.json({ ok: true }));
