@@ -1,14 +1,12 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { Icon as PaperIcon } from 'react-native-paper';
 import { useColors } from '../theme/styles';
 import { RADIUS } from '../theme/tokens';
 
 /** A picture beside words, which screen readers pass over. */
-export const Icon = memo(({ name, size = 20, tone = 'muted' }) => (
-  <View aria-hidden>
-    <PaperIcon source={name} size={size} color={useColors()[tone]} />
-  </View>
+export const Icon = memo(({ name, size = 20, tone = 'muted', style }) => (
+  <MaterialCommunityIcons aria-hidden name={name} size={size} color={useColors()[tone]} style={style} />
 ));
 
 /** An icon in a circle of its own tint. */

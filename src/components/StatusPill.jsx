@@ -1,6 +1,6 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { statusLabel } from '../../domain/words';
-import { useColors } from '../theme/styles';
+import { useTints } from '../theme/styles';
 import { RADIUS, SPACE } from '../theme/tokens';
 import { Text } from './Text';
 
@@ -16,12 +16,15 @@ const toneOf = (status) =>
 
 export function StatusPill({ status }) {
   const tone = toneOf(status);
-  const pill = { borderRadius: RADIUS.round, paddingHorizontal: SPACE.m, paddingVertical: SPACE.xs };
   return (
-    <View style={[pill, { backgroundColor: useColors()[`${tone}Tint`] }]}>
+    <View style={[styles.pill, useTints()[tone]]}>
       <Text size={12} bold tone={tone}>
         {statusLabel(status)}
       </Text>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  pill: { borderRadius: RADIUS.round, paddingHorizontal: SPACE.m, paddingVertical: SPACE.xs },
+});

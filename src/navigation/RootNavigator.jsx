@@ -1,7 +1,7 @@
 import { createDrawerNavigator } from '@react-navigation/drawer';
-import { DefaultTheme, getFocusedRouteNameFromRoute, NavigationContainer } from '@react-navigation/native';
+import { createNavigationContainerRef, DefaultTheme, DrawerActions, getFocusedRouteNameFromRoute, NavigationContainer, StackActions } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTheme } from 'react-native-paper';
 import { InMenu } from '../components/Header';
 import { useRole } from '../hooks/useCompany';
@@ -47,6 +47,22 @@ const Screens = () => (
   </Stack.Navigator>
 );
 
+const root = createNavigationContainerRef();
+
+/** Whatever the menu opens lies directly on Home, so Back leads there. */
+function openFromMenu(name) {
+  root.dispatch(StackActions.popTo(HOME.name));
+  if (name !== HOME.name) root.dispatch(StackActions.push(name));
+  root.dispatch(DrawerActions.closeDrawer());
+}
+
+const screenIn = (route) => getFocusedRouteNameFromRoute(route) ?? HOME.name;
+
+// The screen is drawn first, and then the menu's mark on it.
+const DrawerContent = ({ state }) => (
+  <Menu current={useDeferredValue(screenIn(state.routes[0]))} onOpen={openFromMenu} />
+);
+
 function CompanyNavigator(container) {
   const { dark, colors } = useTheme();
   const theme = { ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, ...colors, border: colors.line } };
@@ -56,11 +72,11 @@ function CompanyNavigator(container) {
     drawerType: isWide ? 'permanent' : 'front',
     drawerStyle: { width: 290 },
     // Anywhere else, a swipe from the edge means Back.
-    swipeEnabled: (getFocusedRouteNameFromRoute(route) ?? HOME.name) === HOME.name,
+    swipeEnabled: screenIn(route) === HOME.name,
   });
   return (
-    <NavigationContainer {...container} theme={theme} linking={LINKING} documentTitle={TAB_TITLE}>
-      <Drawer.Navigator screenOptions={options} drawerContent={(props) => <Menu {...props} />}>
+    <NavigationContainer {...container} ref={root} theme={theme} linking={LINKING} documentTitle={TAB_TITLE}>
+      <Drawer.Navigator screenOptions={options} drawerContent={(props) => <DrawerContent {...props} />}>
         <Drawer.Screen name="app" component={Screens} />
       </Drawer.Navigator>
     </NavigationContainer>

@@ -17,3 +17,10 @@ export function themedStyles(build) {
 /** A style for each value of a prop. On the web, a sheet's styles are far quicker to draw than ones written inline. */
 export const stylesFor = (values, styleOf) =>
   StyleSheet.create(Object.fromEntries(values.map((value) => [value, styleOf(value)])));
+
+/** The background of each tone. */
+export const useTints = themedStyles((colors) =>
+  stylesFor(['muted', 'action', 'success', 'warning', 'danger'], (tone) => ({
+    backgroundColor: colors[`${tone}Tint`],
+  })),
+);

@@ -19,21 +19,22 @@ const STILL = { animation: { scale: 0 } };
 
 export function Input({ icon, suffix, error, style, ...props }) {
   const styles = useStyles();
-  // Paper's own affix hides while the box is empty, which is when the unit is needed most.
-  const withSuffix = (input) => (
+  // Paper's own icon is a whole button, and its affix hides while the box is empty, when the unit is needed most.
+  const adorned = (input) => (
     <Row gap={null}>
-      <NativeInput {...input} style={[input.style, styles.beforeSuffix]} />
+      {icon && <Icon name={icon} style={styles.icon} />}
+      <NativeInput {...input} style={[input.style, styles.adorned, icon && styles.afterIcon, suffix && styles.beforeSuffix]} />
+      {suffix ? (
       <Text tone="muted" numberOfLines={1} style={styles.suffix}>
         {suffix}
-      </Text>
+      </Text>) : null}
     </Row>
   );
   return (
     <TextInput
       mode="outlined"
       theme={STILL}
-      left={icon && <TextInput.Icon icon={icon} size={20} disabled aria-hidden />}
-      render={suffix ? withSuffix : undefined}
+      render={icon || suffix ? adorned : undefined}
       {...props}
       error={Boolean(error)}
       style={[styles.input, !props.multiline && { height: HEIGHT }, style]}
@@ -78,7 +79,10 @@ export function DateBox({ error, ...props }) {
 
 const useStyles = themedStyles((colors) => ({
   input: { backgroundColor: colors.card, fontSize: 16 },
-  beforeSuffix: { flex: 1, minWidth: 0, paddingRight: SPACE.xs },
+  adorned: { flex: 1, minWidth: 0 },
+  icon: { paddingLeft: SPACE.l },
+  afterIcon: { paddingLeft: SPACE.m },
+  beforeSuffix: { paddingRight: SPACE.xs },
   suffix: { maxWidth: '55%', paddingRight: SPACE.m },
   outline: { borderRadius: RADIUS.field },
   box: {

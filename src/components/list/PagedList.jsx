@@ -1,13 +1,21 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState } from 'react';
 import { View } from 'react-native';
+import { stylesFor } from '../../theme/styles';
 import { COLUMN, SPACE } from '../../theme/tokens';
 import { EmptyState, Loading, Waiting } from '../States';
 import { Text } from '../Text';
 
-const Cell = ({ gap, children }) => (
-  <View style={[COLUMN, { paddingHorizontal: SPACE.l, paddingBottom: SPACE[gap] }]}>{children}</View>
-);
+// As far as a phone draws ahead by default. A browser would draw twice that.
+const DRAWN_AHEAD = 250;
+
+const CELLS = stylesFor([null, ...Object.keys(SPACE)], (gap) => ({
+  ...COLUMN,
+  paddingHorizontal: SPACE.l,
+  paddingBottom: SPACE[gap],
+}));
+
+const Cell = ({ gap, children }) => <View style={CELLS[gap]}>{children}</View>;
 
 function Footer({ pages: { items, hasMore, staleSince, isCutShort } }) {
   if (hasMore) return staleSince ? null : <Loading />;
@@ -46,6 +54,7 @@ export function PagedList({ pages, renderItem, keyOf = idOf, header, footer, emp
           {footer ? <Cell gap="m">{footer}</Cell> : null}
         </>
       }
+      drawDistance={DRAWN_AHEAD}
       onEndReached={pages.loadMore}
       onEndReachedThreshold={2}
       onRefresh={refresh}

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { SPACE } from '../../theme/tokens';
 import { Card } from '../Card';
 import { Facts } from '../Facts';
@@ -14,33 +15,48 @@ const Minor = ({ children, ...props }) =>
 
 /** A title over a subtitle on the left; a status, or a figure over a note, on the right. */
 export function Summary({ title, subtitle, status, figure, figureTone, note }) {
-  const hasSecondRow = Boolean(note || (status && figure));
-  return (
+  const aside = Boolean(status || figure || note) && (
+    <Stack style={styles.aside}>
+      {status ? <StatusPill status={status} /> : null}
+      {figure ? (
+        <Text bold figure tone={figureTone}>
+          {figure}
+        </Text>
+      ) : null}
+      <Minor figure>{note}</Minor>
+    </Stack>
+  );
+  const isAsideTall = note || (status && figure);
+  return isAsideTall ? (
+    <Row align="flex-start" gap="m">
+      <Stack grow>
+        <Text bold>{title}</Text>
+        <Minor>{subtitle}</Minor>
+      </Stack>
+      {aside}
+    </Row>
+  ) : (
     <Stack>
       <Row align="flex-start" gap="m">
-        <Stack grow>
-          <Text bold>{title}</Text>
-          {hasSecondRow && <Minor>{subtitle}</Minor>}
-        </Stack>
-        <Stack style={{ alignItems: 'flex-end', maxWidth: '55%' }}>
-          {status ? <StatusPill status={status} /> : null}
-          {figure ? (
-            <Text bold figure tone={figureTone}>
-              {figure}
-            </Text>
-          ) : null}
-          <Minor figure>{note}</Minor>
-        </Stack>
+        <Text bold grow>
+          {title}
+        </Text>
+        {aside}
       </Row>
-      {!hasSecondRow && <Minor>{subtitle}</Minor>}
+      <Minor>{subtitle}</Minor>
     </Stack>
   );
 }
 
 export const RecordCard = ({ facts, onPress, children, ...summary }) => (
-  <Card onPress={onPress} style={{ gap: SPACE.s }}>
+  <Card onPress={onPress} style={styles.card}>
     <Summary {...summary} />
     {facts?.some((fact) => fact?.[1]) && <Facts facts={facts} />}
     {children}
   </Card>
 );
+
+const styles = StyleSheet.create({
+  card: { gap: SPACE.s },
+  aside: { alignItems: 'flex-end', maxWidth: '55%' },
+});

@@ -1,9 +1,9 @@
-import { startTransition, useState } from 'react';
+import { memo, startTransition, useState } from 'react';
 import { TextInput } from 'react-native-paper';
 import { Input } from '../form/Box';
 
 /** It starts from `value` and then holds its own text, so a letter shows at once, however long the results take to draw. */
-export function SearchBox({ label = 'Search', value = '', onChange, autoFocus }) {
+export const SearchBox = memo(function SearchBox({ label = 'Search', value = '', onChange, autoFocus }) {
   const [text, setText] = useState(value);
   function type(typed) {
     setText(typed);
@@ -26,4 +26,4 @@ export function SearchBox({ label = 'Search', value = '', onChange, autoFocus })
       }
     />
   );
-}
+});

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
+import { memo } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { capitalized, dotted } from '../../../domain/words';
 import { ConnectionBar } from '../../components/ConnectionBar';
@@ -20,9 +21,11 @@ import { Tiles } from './Tiles';
 
 const REFRESH_MS = 60_000;
 
-const Head = () => (
+const LightStatusBar = () => useIsFocused() && <StatusBar style="light" />;
+
+const Head = memo(({ today }) => (
   <LinearGradient colors={useColors().gradient} start={[0, 0]} end={[1, 1]}>
-    {useIsFocused() && <StatusBar style="light" />}
+    <LightStatusBar />
     <SafeAreaView edges={['top', 'left', 'right']} style={COLUMN}>
       <Header title="Home" tone="onGradient" />
       <Stack style={{ paddingHorizontal: SPACE.l, paddingBottom: SPACE.xl }}>
@@ -30,18 +33,18 @@ const Head = () => (
           {useCompany().name}
         </Text>
         <Text size={14} tone="onGradient">
-          {dotted(capitalized(useRole()), useFormat().date(useToday()))}
+          {dotted(capitalized(useRole()), useFormat().date(today))}
         </Text>
       </Stack>
     </SafeAreaView>
   </LinearGradient>
-);
+));
 
 export function HomeScreen() {
   const read = useRead('/reports/home', {}, { refetchInterval: REFRESH_MS });
   return (
     <Stack grow>
-      <Head />
+      <Head today={useToday()} />
       <ConnectionBar staleSince={read.staleSince} />
       <SafeAreaView edges={['bottom', 'left', 'right']} style={{ flex: 1 }}>
         <Scrolling>
