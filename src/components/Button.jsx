@@ -1,8 +1,10 @@
 import { StyleSheet } from 'react-native';
-import { Button as PaperButton, IconButton as PaperIconButton } from 'react-native-paper';
+import { Button as PaperButton } from 'react-native-paper';
 import { useOnline } from '../stores/connection';
 import { useColors } from '../theme/styles';
 import { MOST_TEXT_SCALE, RADIUS, SPACE, TARGET } from '../theme/tokens';
+import { Icon } from './Icon';
+import { Tappable } from './Tappable';
 
 const MODES = { main: 'contained', tinted: 'contained-tonal', plain: 'text' };
 
@@ -48,14 +50,10 @@ export function OnlineButton({ offlineLabel = 'Connect to post', ...props }) {
   );
 }
 
-export const IconButton = ({ label, tone = 'action', onPress, ...props }) => (
-  <PaperIconButton
-    {...props}
-    accessibilityLabel={label}
-    iconColor={useColors()[tone]}
-    onPress={() => onPress()}
-    style={styles.iconButton}
-  />
+export const IconButton = ({ icon, label, tone = 'action', onPress }) => (
+  <Tappable accessibilityLabel={label} onPress={onPress} style={styles.iconButton}>
+    <Icon name={icon} size={24} tone={tone} />
+  </Tappable>
 );
 
 const styles = StyleSheet.create({
@@ -64,5 +62,11 @@ const styles = StyleSheet.create({
   content: { minHeight: TARGET + SPACE.xs },
   label: { fontSize: 16, lineHeight: 22 },
   bareLabel: { marginHorizontal: SPACE.m },
-  iconButton: { width: TARGET, height: TARGET, borderRadius: RADIUS.round, margin: 0 },
+  iconButton: {
+    width: TARGET,
+    height: TARGET,
+    borderRadius: RADIUS.round,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

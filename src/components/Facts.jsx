@@ -15,7 +15,13 @@ export const Facts = ({ facts, size = 14 }) => (
           <Text size={size} tone="muted" style={styles.label}>
             {label}
           </Text>
-          <Text size={size} grow bold={Boolean(onPress)} tone={onPress ? 'action' : 'text'} style={styles.value}>
+          <Text
+            size={size}
+            grow
+            bold={Boolean(onPress)}
+            tone={onPress ? 'action' : 'text'}
+            style={styles.value}
+          >
             {value}
           </Text>
           {onPress && <Icon name="chevron-right" tone="action" />}

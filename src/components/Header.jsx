@@ -1,6 +1,6 @@
 import { DrawerActions, useNavigation } from '@react-navigation/native';
 import { createContext, use } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useIsWide } from '../hooks/useIsWide';
 import { COLUMN, MOST_TEXT_SCALE, SPACE, TARGET } from '../theme/tokens';
 import { IconButton } from './Button';
@@ -30,7 +30,7 @@ function WayOut({ tone }) {
 
 /** `actions` are `{icon, label, onPress}`; false ones are left out. */
 export const Header = ({ title, subtitle, actions = [], tone }) => (
-  <Row gap="xs" style={[COLUMN, { minHeight: TARGET + SPACE.m, paddingHorizontal: SPACE.xs }]}>
+  <Row gap="xs" style={styles.header}>
     <WayOut tone={tone ?? 'text'} />
     <Stack grow>
       <Text size={subtitle ? 18 : 20} bold tone={tone} {...ONE_LINE} accessibilityRole="header">
@@ -47,3 +47,7 @@ export const Header = ({ title, subtitle, actions = [], tone }) => (
     ))}
   </Row>
 );
+
+const styles = StyleSheet.create({
+  header: { ...COLUMN, minHeight: TARGET + SPACE.m, paddingHorizontal: SPACE.xs },
+});

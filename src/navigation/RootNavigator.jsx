@@ -1,5 +1,12 @@
 import { createDrawerNavigator } from '@react-navigation/drawer';
-import { createNavigationContainerRef, DefaultTheme, DrawerActions, getFocusedRouteNameFromRoute, NavigationContainer, StackActions } from '@react-navigation/native';
+import {
+  createNavigationContainerRef,
+  DefaultTheme,
+  DrawerActions,
+  getFocusedRouteNameFromRoute,
+  NavigationContainer,
+  StackActions,
+} from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useDeferredValue, useState } from 'react';
 import { useTheme } from 'react-native-paper';

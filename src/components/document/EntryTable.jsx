@@ -1,20 +1,27 @@
 import { isZero, sum } from '../../../domain/decimal';
 import { useCompany, useFormat } from '../../hooks/useCompany';
-import { useColors } from '../../theme/styles';
+import { stylesFor, themedStyles } from '../../theme/styles';
 import { SPACE } from '../../theme/tokens';
 import { Row, Stack } from '../Layout';
 import { Text } from '../Text';
 
 const DIGIT_WIDTH = 0.62;
+const [SHORTEST, LONGEST] = [6, 30];
+
+const sizeFor = (length) => (length > 10 ? 12 : 14);
+
+const COLUMNS = stylesFor([...Array(LONGEST + 1).keys()], (length) => ({
+  minWidth: Math.max(SHORTEST, length) * sizeFor(length) * DIGIT_WIDTH,
+}));
 
 /** A journal entry's lines, with debit and credit in columns and their totals. */
 export function EntryTable({ lines }) {
   const format = useFormat();
-  const rule = { borderTopWidth: 1, borderColor: useColors().line, paddingTop: SPACE.xs };
+  const { rule } = useStyles();
   const totals = ['debit', 'credit'].map((side) => format.amount(sum(lines, (line) => line[side])));
   // The totals are the widest figures, so they size the columns.
-  const size = totals[0].length > 10 ? 12 : 14;
-  const minWidth = Math.max(6, totals[0].length) * size * DIGIT_WIDTH;
+  const [{ length }] = totals;
+  const size = sizeFor(length);
 
   const row = (label, figures, { key = label, style, ...look }) => (
     <Row key={key} align="flex-start" style={style}>
@@ -22,7 +29,7 @@ export function EntryTable({ lines }) {
         {label}
       </Text>
       {figures.map((figure, column) => (
-        <Text key={column} size={size} figure {...look} style={{ minWidth }}>
+        <Text key={column} size={size} figure {...look} style={COLUMNS[length]}>
           {figure}
         </Text>
       ))}
@@ -39,3 +46,7 @@ export function EntryTable({ lines }) {
     </Stack>
   );
 }
+
+const useStyles = themedStyles((colors) => ({
+  rule: { borderTopWidth: 1, borderColor: colors.line, paddingTop: SPACE.xs },
+}));

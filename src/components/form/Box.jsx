@@ -23,11 +23,15 @@ export function Input({ icon, suffix, error, style, ...props }) {
   const adorned = (input) => (
     <Row gap={null}>
       {icon && <Icon name={icon} style={styles.icon} />}
-      <NativeInput {...input} style={[input.style, styles.adorned, icon && styles.afterIcon, suffix && styles.beforeSuffix]} />
+      <NativeInput
+        {...input}
+        style={[input.style, styles.adorned, icon && styles.afterIcon, suffix && styles.beforeSuffix]}
+      />
       {suffix ? (
-      <Text tone="muted" numberOfLines={1} style={styles.suffix}>
-        {suffix}
-      </Text>) : null}
+        <Text tone="muted" numberOfLines={1} style={styles.suffix}>
+          {suffix}
+        </Text>
+      ) : null}
     </Row>
   );
   return (

@@ -23,7 +23,7 @@ const REFRESH_MS = 60_000;
 
 const LightStatusBar = () => useIsFocused() && <StatusBar style="light" />;
 
-const Head = memo(({ today }) => (
+const Head = ({ today }) => (
   <LinearGradient colors={useColors().gradient} start={[0, 0]} end={[1, 1]}>
     <LightStatusBar />
     <SafeAreaView edges={['top', 'left', 'right']} style={COLUMN}>
@@ -38,22 +38,24 @@ const Head = memo(({ today }) => (
       </Stack>
     </SafeAreaView>
   </LinearGradient>
+);
+
+// Not drawn again as it goes out of sight, when the next screen needs the time.
+const Home = memo(({ today, ...read }) => (
+  <Stack grow>
+    <Head today={today} />
+    <ConnectionBar staleSince={read.staleSince} />
+    <SafeAreaView edges={['bottom', 'left', 'right']} style={{ flex: 1 }}>
+      <Scrolling>
+        <MachinesDownNotice count={read.data?.machinesDown} />
+        <FirstSteps />
+        {read.data ? <Tiles figures={read.data} /> : <Waiting read={read} />}
+        <QuickActions />
+      </Scrolling>
+    </SafeAreaView>
+  </Stack>
 ));
 
-export function HomeScreen() {
-  const read = useRead('/reports/home', {}, { refetchInterval: REFRESH_MS });
-  return (
-    <Stack grow>
-      <Head today={useToday()} />
-      <ConnectionBar staleSince={read.staleSince} />
-      <SafeAreaView edges={['bottom', 'left', 'right']} style={{ flex: 1 }}>
-        <Scrolling>
-          <MachinesDownNotice count={read.data?.machinesDown} />
-          <FirstSteps />
-          {read.data ? <Tiles figures={read.data} /> : <Waiting read={read} />}
-          <QuickActions />
-        </Scrolling>
-      </SafeAreaView>
-    </Stack>
-  );
-}
+export const HomeScreen = () => (
+  <Home today={useToday()} {...useRead('/reports/home', {}, { refetchInterval: REFRESH_MS })} />
+);

@@ -1,4 +1,5 @@
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { tableColumns, totalFacts } from '../../../domain/reports/columns';
 import { periodsUpTo } from '../../../domain/reports/periods';
 import { Card } from '../../components/Card';
@@ -17,6 +18,7 @@ import { useCompany, useFormat, useToday } from '../../hooks/useCompany';
 import { usePages } from '../../hooks/useRead';
 import { useWidth } from '../../hooks/useWidth';
 import { useTextScale } from '../../theme/styles';
+import { COLUMN, SPACE } from '../../theme/tokens';
 
 // These stand among the rows, so that the list draws them too.
 const HEAD = {};
@@ -26,15 +28,24 @@ const HEAD_STAYS = [0];
 const withoutBlanks = (params = {}) =>
   Object.fromEntries(Object.entries(params).filter(([, value]) => value != null));
 
+/** A role has only its own screens, so some rows lead nowhere. */
+const openerOf = (navigation, [screen, params]) =>
+  navigation.getState().routeNames.includes(screen)
+    ? () => navigation.push(screen, withoutBlanks(params))
+    : undefined;
+
 /** Any report. The route's params are its filters. */
 export function ReportScreen({ report, navigation, route }) {
   const { name, title, icon, emptyText, charts, opens } = report;
   const company = useCompany();
   const format = useFormat();
   const today = useToday();
-  const [width, onLayout] = useWidth();
+  const [width, onLayout] = useWidth(Math.min(useWindowDimensions().width, COLUMN.maxWidth) - 2 * SPACE.l);
   const fontScale = useTextScale();
-  const filters = withoutBlanks({ ...periodsUpTo(today)[report.period], ...route.params });
+  const filters = useMemo(
+    () => withoutBlanks({ ...periodsUpTo(today)[report.period], ...route.params }),
+    [today, report, route.params],
+  );
   const pages = usePages(`/reports/${name}`, filters);
   const { data, items: rows, hasMore } = pages;
   const hasRows = rows?.length > 0;
@@ -51,19 +62,14 @@ export function ReportScreen({ report, navigation, route }) {
 
   const endsInTotals = hasRows && !hasMore && tableColumns(report).some(({ key }) => key in data.totals);
 
-  /** A role has only its own screens, so some rows lead nowhere. */
-  function openerOf(row) {
-    const [screen, params] = opens(row, filters);
-    return navigation.getState().routeNames.includes(screen)
-      ? () => navigation.push(screen, withoutBlanks(params))
-      : undefined;
-  }
-
-  function renderLine(line) {
-    if (line === HEAD) return <TableHead layout={layout} />;
-    if (line === TOTALS) return <TableTotals layout={layout} totals={data.totals} />;
-    return <TableRow layout={layout} row={line} onPress={openerOf(line)} />;
-  }
+  const renderLine = useCallback(
+    (line) => {
+      if (line === HEAD) return <TableHead layout={layout} />;
+      if (line === TOTALS) return <TableTotals layout={layout} totals={data.totals} />;
+      return <TableRow layout={layout} row={line} onPress={openerOf(navigation, opens(line, filters))} />;
+    },
+    [layout, data, navigation, opens, filters],
+  );
 
   const header = (
     <Stack gap="m" onLayout={onLayout}>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { groupBy } from '../../../../domain/collections';
 import { MACHINE_STATUSES } from '../../../../domain/machines/schemas';
 import { searchable } from '../../../../domain/search';
@@ -27,12 +27,21 @@ function useDownFirst(machines) {
   return [true, false].flatMap((isFirst) => machines.filter(({ id }) => first.has(id) === isFirst));
 }
 
+function ListedMachine({ machine, button }) {
+  const open = useOpener()('machines', machine.id);
+  return (
+    <MachineCard machine={machine} button={button} onOpen={useCan()('read:downtimes') ? open : undefined} />
+  );
+}
+
 function Board({ pages }) {
   const [status, setStatus] = useState();
   const [typed, setTyped] = useState('');
-  const can = useCan();
-  const opener = useOpener();
   const { buttonFor, sheet } = useStopButton();
+  const renderMachine = useCallback(
+    (machine) => <ListedMachine machine={machine} button={buttonFor(machine)} />,
+    [buttonFor],
+  );
   const machines = useDownFirst(pages.items);
   const groups = groupBy(machines, (machine) => (machine.archived ? 'archived' : machine.status));
   const chosen = status ? (groups.get(status) ?? []) : machines.filter(({ archived }) => !archived);
@@ -48,13 +57,7 @@ function Board({ pages }) {
       </ListTools>
       <PagedList
         pages={{ ...pages, items: chosen.filter(({ name }) => searchable(name).includes(searchable(typed))) }}
-        renderItem={(machine) => (
-          <MachineCard
-            machine={machine}
-            button={buttonFor(machine)}
-            onOpen={can('read:downtimes') ? opener('machines', machine.id) : undefined}
-          />
-        )}
+        renderItem={renderMachine}
         empty={NOTHING_FOUND}
       />
       {sheet}

@@ -69,7 +69,7 @@ export function MachineCard({ machine, onOpen, button }) {
     archived,
     stops: [stop],
     runs,
-    taps,
+    taps = [],
   } = machine;
   const isUnsent = taps.some(({ refusal }) => !refusal);
   return (

@@ -1,5 +1,6 @@
 import { useEffect, useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
+import { groupBy } from '../../../../domain/collections';
 import { LIMITS } from '../../../../domain/limits';
 import { afterTaps } from '../../../../domain/machines/board';
 import { serverNow } from '../../../api/serverClock';
@@ -13,7 +14,7 @@ export const LIVE = { refetchInterval: 20_000 };
 export const useReasons = () =>
   usePages('/downtime-reasons', { archived: false, limit: LIMITS.pageSize }).items ?? [];
 
-/** The read of every machine, as it stands after this phone's unsent `taps`, which each machine also lists. */
+/** The read of every machine, as it stands after this phone's unsent taps. A machine lists its own as `taps`. */
 export function useMachines() {
   const pages = usePages('/machines', { limit: LIMITS.pageSize }, LIVE);
   const taps = useOutbox(useShallow(({ items }) => items.filter(isTap)));
@@ -30,10 +31,10 @@ export function useMachines() {
     const over = staleSince
       ? known.flatMap(({ stops }) => stops).filter(({ end }) => Date.parse(end) < serverNow())
       : [];
-    return afterTaps(known, [...over, ...waiting]).map((machine) => ({
-      ...machine,
-      taps: taps.filter(({ stop }) => stop.machineId === machine.id),
-    }));
+    const tapsOf = groupBy(taps, ({ stop }) => stop.machineId);
+    return afterTaps(known, [...over, ...waiting]).map((machine) =>
+      tapsOf.has(machine.id) ? { ...machine, taps: tapsOf.get(machine.id) } : machine,
+    );
   }, [known, taps, staleSince]);
   return { ...pages, items };
 }
