@@ -1,6 +1,7 @@
 // The phone's copy of an open count. It is kept in blocks, so that storing one line's change does not store them all.
 import { indexBy } from '../../domain/collections';
 import { LineList } from '../../domain/counts/lineList';
+import { packLines, unpackLines } from '../../domain/counts/packedLines';
 import { placeKey } from '../../domain/counts/stockCount';
 import { enqueue } from '../stores/outbox';
 import { currentScope, useSession } from '../stores/session';
@@ -12,28 +13,6 @@ import { onSent } from './sync';
 
 const ENTRY = 'count-entry';
 const LINES_PER_BLOCK = 500;
-
-const FIELDS = (
-  'productId productCode productName productUnit barcode conversions shelfId shelfCode revision state ' +
-  'countedQty countedAt countedByEmail rivals note bookQty expectedQty difference unitCost'
-).split(' ');
-
-// Neighbours share their shelf, unit and state, so a line is stored as a row with this in place of each repeat.
-const DITTO = 0;
-
-const packed = (lines) =>
-  lines.map((line, index) =>
-    FIELDS.map((field) => (index && line[field] === lines[index - 1][field] ? DITTO : line[field])),
-  );
-
-function unpacked(rows) {
-  let line = {};
-  return rows.map((row) => {
-    line = { ...line };
-    row.forEach((value, index) => value !== DITTO && (line[FIELDS[index]] = value));
-    return line;
-  });
-}
 
 class CountCopy {
   list = new LineList();
@@ -58,16 +37,16 @@ class CountCopy {
     return () => this.#listeners.delete(listener);
   };
 
-  /** A copy that has lost a block, or was stored with other fields, is read from the server again. */
+  /** A copy that lacks a block of packed lines is read from the server again. */
   async restore() {
     const head = await readCache(this.cacheKey);
-    if (head?.data.fields !== FIELDS.join()) return this;
+    if (!head) return this;
     const { count, since, blockCount } = head.data;
     const blocks = await Promise.all(
       Array.from({ length: blockCount }, (_, block) => readCache(`${this.cacheKey}/${block}`)),
     );
-    if (blocks.includes(null)) return this;
-    this.#take(blocks.flatMap(({ data }) => unpacked(data)));
+    if (!blocks.every((block) => block?.data.rows)) return this;
+    this.#take(blocks.flatMap(({ data }) => unpackLines(data)));
     this.#since = since;
     return Object.assign(this, { count, savedAt: head.savedAt });
   }
@@ -115,14 +94,15 @@ class CountCopy {
   async #fetchChanges() {
     const read = (cursor) => api.get(`${this.path}/changes`, { params: { since: this.#since, cursor } });
     let page = await read();
-    const { lines, since, nextCursor, ...count } = page;
+    const { packedLines, since, nextCursor, ...count } = page;
     const blocks = new Set();
     // Each page is taken in once the request for the next has left, so that phone and server work side by side.
-    const takeSoon = async (taken) => {
+    const takeSoon = async (packed) => {
       await new Promise((resolve) => setTimeout(resolve));
-      this.#take(taken).forEach((block) => blocks.add(block));
+      this.#take(unpackLines(packed)).forEach((block) => blocks.add(block));
     };
-    while (page) [page] = await Promise.all([page.nextCursor && read(page.nextCursor), takeSoon(page.lines)]);
+    while (page)
+      [page] = await Promise.all([page.nextCursor && read(page.nextCursor), takeSoon(page.packedLines)]);
     this.savedAt = Date.now();
     if (since === this.#since) return since;
     [this.count, this.#since] = [count, since];
@@ -146,13 +126,8 @@ class CountCopy {
   // Blocks go one at a time, so that the screen answers in between. The head goes last, so that it never claims more
   // than the blocks hold.
   #store(blocks) {
-    const head = {
-      fields: FIELDS.join(),
-      count: this.count,
-      since: this.#since,
-      blockCount: this.#blocks.length,
-    };
-    const linesOf = (block) => packed(this.#blocks[block].map(this.list.received));
+    const head = { count: this.count, since: this.#since, blockCount: this.#blocks.length };
+    const linesOf = (block) => packLines(this.#blocks[block].map(this.list.received));
     this.#storing = this.#storing.then(async () => {
       for (const block of blocks) await writeCache(`${this.cacheKey}/${block}`, linesOf(block));
       await writeCache(this.cacheKey, head, this.savedAt);

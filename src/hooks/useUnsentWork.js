@@ -1,8 +1,5 @@
-import { useMemo, useSyncExternalStore } from 'react';
+import { startTransition, useEffect, useMemo, useState } from 'react';
 import { outboxItems, useOutbox } from '../stores/outbox';
-
-// The screens under the one on top catch up when they come back into sight.
-const OUT_OF_SIGHT = () => () => {};
 
 /** A draft counts once however often it was saved, and not at all if it was deleted before the server had it. */
 function piecesOfWork(items) {
@@ -19,7 +16,13 @@ export function unsentWorkIn(queued) {
   return { items, refused, waiting: items.length - refused, warning: items.length ? warning : null };
 }
 
+/** Follows the outbox without holding up the tap that changed it. A screen out of sight catches up on its return. */
 export function useUnsentWork({ isInSight = true } = {}) {
-  const queued = useSyncExternalStore(isInSight ? useOutbox.subscribe : OUT_OF_SIGHT, outboxItems);
+  const [queued, setQueued] = useState(outboxItems);
+  useEffect(() => {
+    if (!isInSight) return;
+    setQueued(outboxItems());
+    return useOutbox.subscribe(({ items }) => startTransition(() => setQueued(items)));
+  }, [isInSight]);
   return useMemo(() => unsentWorkIn(queued), [queued]);
 }

@@ -3,6 +3,7 @@ import { id } from '../../../domain/fields.js';
 import { act } from '../documents/actions.js';
 import { inHeader } from '../documents/filters.js';
 import { present } from '../documents/rows.js';
+import { countsProduct } from '../records/links.js';
 import { finalize } from './finalize.js';
 import { freeze, prepareCount } from './freeze.js';
 import { loadLines, presentLines } from './lines.js';
@@ -20,7 +21,7 @@ function presentOne(context, { frozenSeq, closedSeq, timeZone, lines, ...count }
 export const stockCounts = {
   ...stockCount,
   filters: { warehouseId: id, productId: id, adjustmentId: id },
-  conditions: inHeader('adjustmentId'),
+  conditions: { ...inHeader('adjustmentId'), productId: countsProduct },
   prepare: prepareCount,
   afterSave: freeze,
   present: (context, counts) => counts.map((count) => presentOne(context, count)),

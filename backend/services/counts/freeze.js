@@ -7,6 +7,7 @@ import { conflictInField, invalidField } from '../../../domain/refusal.js';
 import { companyKey, isAnyOf, rowsOf, tableOf } from '../../db/sql.js';
 import { documentsWithStatus } from '../documents/rows.js';
 import { takeNumber } from '../ledger/numbers.js';
+import { relink } from '../records/links.js';
 import { withNames } from '../records/names.js';
 import { onRecord } from '../records/tables.js';
 import { lineName, PLACE_COLUMNS } from './lines.js';
@@ -49,8 +50,7 @@ async function insertLines({ db, company }, count, lines) {
         select ${company.id}, ${count.id}, ${count.version}, * from fitting),
       links as (
         insert into record_links (company_id, owner_entity, owner_id, target_id)
-        select ${company.id}, ${stockCount.entity}, ${count.id}, *
-        from (select product_id from fitting union select shelf_id from fitting) used
+        select ${company.id}, ${stockCount.entity}, ${count.id}, shelf_id from fitting group by shelf_id
         on conflict do nothing)
       select count(*) as total from wanted`,
   );
@@ -117,4 +117,6 @@ export async function addFoundLines(context, count, places) {
     ) held group by product_id, shelf_id having bool_or(is_found)`;
   await checkNoSharedLine(context, await otherOpenCounts(context, count), found);
   await insertLines(context, count, found);
+  const products = places.map(({ productId }) => ({ productId }));
+  await relink(context, stockCount.entity, [{ id: count.id, after: products }]);
 }

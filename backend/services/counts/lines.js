@@ -9,10 +9,9 @@ import { labelIn } from '../records/names.js';
 
 export const PLACE_COLUMNS = { productId: 'uuid', shelfId: 'uuid' };
 
-/** A count's rows in `table`: all of them, or those of `places`, each found by index. */
 function rowsOfCount(company, count, table, places) {
   const all = sql`select * from ${sql.table(table)} where company_id = ${companyKey(company)} and count_id = ${count.id}`;
-  if (!places) return sql`(${all})`;
+  if (!Array.isArray(places)) return sql`(${all} and ${places})`;
   return sql`(
     select found.* from ${tableOf('wanted', places, PLACE_COLUMNS)},
     lateral (${all} and product_id = wanted.product_id and shelf_id = wanted.shelf_id offset 0) found)`;
@@ -22,24 +21,32 @@ async function readLines({ db, company }, count, places) {
   const rows = await textRowsOf(
     db,
     sql`l.product_id, p.code, p.name, p.base_unit_id, ${labelIn(company, 'units', 'code', 'p.baseUnitId')},
-      l.shelf_id, s.code, l.revision, l.system_qty, l.note, l.unit_cost, l.value, l.shelved_qty`,
+      p.barcode, p.conversions, l.shelf_id, s.code, l.revision, l.system_qty, l.note, l.unit_cost, l.value, l.shelved_qty`,
     sql`${rowsOfCount(company, count, 'count_lines', places)} l,
       lateral (select * from products where company_id = l.company_id and id = l.product_id limit 1) p,
       lateral (select * from shelves where company_id = l.company_id and id = l.shelf_id limit 1) s
       order by s.sort_key, p.sort_key`,
   );
   return rows.map(
-    ([productId, productCode, productName, baseUnitId, productUnit, shelfId, shelfCode, ...own]) => {
-      const [revision, systemQty, note, unitCost, value, shelvedQty] = own;
-      const names = { productId, productCode, productName, baseUnitId, productUnit, shelfId, shelfCode };
-      return Object.assign(names, {
+    ([productId, productCode, productName, baseUnitId, productUnit, barcode, conversionsJson, ...own]) => {
+      const [shelfId, shelfCode, revision, systemQty, note, unitCost, value, shelvedQty] = own;
+      return {
+        productId,
+        productCode,
+        productName,
+        baseUnitId,
+        productUnit,
+        barcode,
+        conversionsJson,
+        shelfId,
+        shelfCode,
         revision: Number(revision),
         systemQty,
         note,
         unitCost,
         value,
         shelvedQty,
-      });
+      };
     },
   );
 }
@@ -68,10 +75,13 @@ const movesQuery = (company, count, places) => sql`
   from stock_moves m
   where m.company_id = ${companyKey(company)} and m.warehouse_id = ${count.warehouseId}
     and m.seq > ${count.frozenSeq} and m.seq <= ${count.closedSeq ?? company.lastMoveSeq}
-    and ${places ? isAnyOf('m.productId', new Set(places.map((place) => place.productId))) : true}`;
+    and ${Array.isArray(places) ? isAnyOf('m.productId', new Set(places.map((place) => place.productId))) : places}`;
 
-/** A count's lines in shelf order, each with its entries, its moves and what they come to. `places` has no repeats. */
-export async function loadLines(context, count, places) {
+/**
+ * A count's lines in shelf order, each with its entries, its moves and what they come to. `places` is a list with no
+ * repeats, or a condition on `product_id`.
+ */
+export async function loadLines(context, count, places = sql`true`) {
   const lines = await readLines(context, count, places);
   const entries = groupBy(await readEntries(context, count, places), placeKey);
   const moves = groupBy(await rowsOf(context.db, movesQuery(context.company, count, places)), placeKey);

@@ -1,8 +1,7 @@
 import { sql } from 'kysely';
 import { ENTITIES, referencesIn } from '../../../domain/references.js';
 import { counted, listed } from '../../../domain/words.js';
-import { tableOf } from '../../db/sql.js';
-import { fromCompany } from './tables.js';
+import { companyKey, rowsOf, tableOf } from '../../db/sql.js';
 
 const targetsOf = (record) =>
   new Set(referencesIn(record).flatMap(({ entity, ids }) => (entity === 'users' ? [] : ids)));
@@ -33,14 +32,24 @@ export async function relink({ db, company }, entity, changes) {
   }
 }
 
+/**
+ * For a query on documents. A count has no links to the products that it froze, since writing them would take longer
+ * than the freeze. Whatever brought their stock in has links to them.
+ */
+export const countsProduct = (productId) => sql`exists (select from count_lines l
+  where (l.company_id, l.count_id, l.product_id) = (documents.company_id, documents.id, ${productId}) offset 0)`;
+
 /** How many records of each entity point to a record. */
-export const usesOf = (context, id) =>
-  fromCompany(context, 'recordLinks')
-    .select(['ownerEntity as entity', sql`count(*)`.as('count')])
-    .where('targetId', '=', id)
-    .groupBy('ownerEntity')
-    .orderBy('ownerEntity')
-    .execute();
+export const usesOf = ({ db, company }, id) =>
+  rowsOf(
+    db,
+    sql`
+      select entity, count(*) from (
+        select entity, id from documents
+        where company_id = ${companyKey(company)} and entity = 'stock-counts' and ${countsProduct(id)}
+        union select owner_entity, owner_id from record_links where company_id = ${companyKey(company)} and target_id = ${id}
+      ) uses group by entity order by entity`,
+  );
 
 /** "Used in 3 documents" or, where only other lists use it, "Used in 2 products". */
 export function usedInMessage(uses) {

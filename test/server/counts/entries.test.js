@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { unpackLines } from '../../../domain/counts/packedLines.js';
 import { Company } from '../../support/company.js';
 import { Count, countOf, stopClock } from '../../support/count.js';
 import { startServer } from '../../support/server.js';
@@ -184,7 +185,7 @@ test('a phone that asks for changes gets only the lines that were counted or mov
   const second = await count.read(`/changes?since=${first.since}`);
   const third = await count.read(`/changes?since=${second.since}`);
   assert.deepEqual(
-    [first, second, third].map(({ lines }) => lines.map((line) => line.barcode)),
+    [first, second, third].map(({ packedLines }) => unpackLines(packedLines).map((line) => line.barcode)),
     [['0A', '0B', '0C'], ['0A', '0C'], []],
   );
 });

@@ -12,7 +12,7 @@ import { useUnsentEntries } from './useCount';
 /** This phone's entries that the server would not take, by reason. They stay until dismissed. */
 export function RefusedEntries({ countId }) {
   const format = useFormat();
-  const { refused } = useUnsentEntries(countId);
+  const refused = useUnsentEntries(countId, { areRefused: true });
   return [...groupBy(refused, ({ refusal }) => refusal.message)].map(([reason, items]) => (
     <Card key={reason} title={`${counted(items.length, 'entry')} refused`}>
       <Notice tone="danger">{reason}</Notice>

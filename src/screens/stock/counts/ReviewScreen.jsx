@@ -29,7 +29,7 @@ function withoutCountingScreen(state) {
 
 function Review({ count, navigation }) {
   const isOpen = count.status === 'open';
-  const unsent = useUnsentEntries(count.id).waiting.length;
+  const unsent = useUnsentEntries(count.id).length;
   // The last entries may still be on their way as the screen opens.
   const isSending = useOnline() && unsent > 0;
   const pages = usePages(`/stock-counts/${count.id}/review`, {}, { enabled: !isSending });

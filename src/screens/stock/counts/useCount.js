@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { startTransition, useEffect, useMemo, useReducer, useSyncExternalStore } from 'react';
+import { startTransition, useEffect, useReducer, useSyncExternalStore } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { countCopyQuery } from '../../../api/countCopy';
 import { useFormat } from '../../../hooks/useCompany';
 import { useOutbox } from '../../../stores/outbox';
@@ -11,14 +12,13 @@ const REDRAW_AFTER_MS = 120;
 
 const NO_SUBSCRIPTION = () => () => {};
 
-/** This phone's entries for a count that the server does not have. */
-export function useUnsentEntries(countId) {
-  const items = useOutbox((outbox) => outbox.items);
-  return useMemo(() => {
-    const own = items.filter((item) => item.countId === countId);
-    return { waiting: own.filter((item) => !item.refusal), refused: own.filter((item) => item.refusal) };
-  }, [items, countId]);
-}
+/** This phone's entries for a count that the server does not have: those that wait, or those that it refused. */
+export const useUnsentEntries = (countId, { areRefused = false } = {}) =>
+  useOutbox(
+    useShallow(({ items }) =>
+      items.filter((item) => item.countId === countId && Boolean(item.refusal) === areRefused),
+    ),
+  );
 
 /**
  * Draws a part of the screen again soon after the lines change or the counter moves on, so that the next line never
