@@ -24,20 +24,38 @@ export function readCursor(cursor, types) {
   }
 }
 
+/** Takes the page from each part in turn, and keeps the first rows of them all. */
+function fromParts(page, { rows, key, column }, { columns, direction, start }) {
+  const isOrderedByPart = column === columns[0];
+  const merged = rows
+    .crossJoinLateral(page.whereRef(column, '=', key).as('page'))
+    .selectAll('page')
+    .$if(Boolean(isOrderedByPart && start), (all) =>
+      all.where(key, direction === 'desc' ? '<=' : '>=', start[0]),
+    );
+  return columns.reduce(
+    (all, name) => all.orderBy(name === column ? key : `page.${name}`, direction),
+    merged,
+  );
+}
+
 /**
  * One page of a query, at the same cost however deep. `keys` maps the columns that order it, and that together tell
- * rows apart, to their SQL types.
+ * rows apart, to their SQL types. Where matches may lie far apart, `parts` says where to look: `{rows, key, column}`,
+ * so that only rows whose `column` is the `key` of one of those `rows` are read. The query must then select its keys.
  */
-export async function pageOf(query, { keys, descending = false }, { cursor, limit }) {
-  const columns = Object.keys(keys).map((column) => sql.ref(column));
+export async function pageOf(query, { keys, descending = false, parts }, { cursor, limit }) {
+  const columns = Object.keys(keys);
+  const refs = columns.map((column) => sql.ref(column));
   const types = Object.values(keys);
-  const asJson = columns.map((column, index) => (types[index] === 'numeric' ? sql`${column}::text` : column));
+  const direction = descending ? 'desc' : 'asc';
+  const start =
+    cursor && readCursor(cursor, types).map((value, index) => sql`${value}::${sql.raw(types[index])}`);
+  const asJson = refs.map((column, index) => (types[index] === 'numeric' ? sql`${column}::text` : column));
   let page = query.select(sql`json_build_array(${sql.join(asJson)})`.as('pageKey')).limit(limit + 1);
-  for (const column of columns) page = page.orderBy(column, descending ? 'desc' : 'asc');
-  if (cursor) {
-    const values = readCursor(cursor, types).map((value, index) => sql`${value}::${sql.raw(types[index])}`);
-    page = page.where(sql`(${sql.join(columns)}) ${sql.raw(descending ? '<' : '>')} (${sql.join(values)})`);
-  }
+  for (const column of refs) page = page.orderBy(column, direction);
+  if (start) page = page.where(sql`(${sql.join(refs)})`, descending ? '<' : '>', sql`(${sql.join(start)})`);
+  if (parts) page = fromParts(page, parts, { columns, direction, start }).limit(limit + 1);
   const rows = await page.execute();
   return {
     items: rows.slice(0, limit).map(({ pageKey, ...item }) => item),

@@ -40,6 +40,18 @@ export const companyKey = (company) => sql`(select ${company.id}::uuid)`;
 /** One parameter however many ids, where `in` would take one each. */
 export const isAnyOf = (column, ids) => sql`${sql.ref(column)} = any(${[...ids]}::uuid[])`;
 
+/**
+ * `column in (rows)`, with the rows read once into a hash. Left to itself, the planner may read them again for every
+ * row that it tests.
+ */
+export const isAmong = (column, rows) => sql`(${sql.ref(column)} in (select unnest(array${rows}))) is true`;
+
+/** The rows of a query if there are no more than `most`, and otherwise null. */
+export async function rowsIfFew(query, most) {
+  const rows = await query.limit(most + 1).execute();
+  return rows.length > most ? null : rows;
+}
+
 /** True where a text has `q` in it, whatever the letter case. */
 export const contains = (text, q) => sql`strpos(lower(${text}), lower(${q})) > 0`;
 

@@ -16,9 +16,11 @@ const checkpointPast = (bytes) => `
 const URGENT_JOBS = `${tablesWhere('analyze', 'pg_relation_size(oid) / 8192 > greatest(10, relpages * 1.5)')}
   union all ${checkpointPast(128e6)}`;
 
+// A query can keep to an index only for the pages that a vacuum has marked as visible to all.
 const IDLE_JOBS = `${tablesWhere(
   'vacuum analyze',
-  'pg_stat_get_dead_tuples(oid) + pg_stat_get_ins_since_vacuum(oid) > 1000 + reltuples * 0.1',
+  `pg_stat_get_dead_tuples(oid) + pg_stat_get_ins_since_vacuum(oid) > 1000 + reltuples * 0.1
+    or pg_relation_size(oid) / 8192 > 100 + relallvisible * 1.05`,
 )} union all ${checkpointPast(1e6)}`;
 
 const LOG_POSITION = `select (pg_current_wal_insert_lsn() - '0/0')::bigint as position`;

@@ -5,15 +5,20 @@ import { sql } from 'kysely';
 import { merged } from '../../../domain/collections.js';
 import { ENTITIES } from '../../../domain/references.js';
 import { notFound } from '../../../domain/refusal.js';
+import { searchTextOf } from '../../../domain/savedLists.js';
 import { runPrepared } from '../../db/prepared.js';
-import { isAnyOf } from '../../db/sql.js';
+import { isAnyOf, rowsOf, tableOf } from '../../db/sql.js';
 import { fromCompany, onRecord } from '../records/tables.js';
 
 /** Neither reversed nor a reversal, for a query on documents. */
 export const STANDS = sql`(reversed_by_id is null and reversal_of_id is null)`;
 
-/** All of a document's header in SQL. What is in an original's results is in its reversal's details. */
-export const HEADER_FIELDS = sql`(details || results)`;
+// The other columns are copies for the index, which would show in replies.
+export const HEADER_COLUMNS = (
+  'id seq entity number status date details results history lineCount reversalOfId reversedById version fingerprint ' +
+  'createdBy createdAt postedBy postedAt'
+).split(' ');
+export const DOCUMENT_COLUMNS = [...HEADER_COLUMNS, 'lines', 'lineResults'];
 
 const withResults = (lines, lineResults) =>
   lineResults ? lines.map((line, index) => merged(line, lineResults[index])) : lines;
@@ -28,6 +33,7 @@ export const documentOf = ({ companyId, seq, details, results, lines, lineResult
 const contentColumns = ({ date, lines, ...details }) => ({
   date,
   details: JSON.stringify(details),
+  searchText: searchTextOf(details),
   lines: lines ? JSON.stringify(lines) : null,
   lineCount: lines?.length ?? 0,
 });
@@ -36,7 +42,21 @@ const contentColumns = ({ date, lines, ...details }) => ({
 const asStored = (json) => json && JSON.parse(json);
 
 export const findDocumentRow = async (context, id) =>
-  (await runPrepared(context.db, fromCompany(context, 'documents').selectAll().where('id', '=', id)))[0];
+  (
+    await runPrepared(
+      context.db,
+      fromCompany(context, 'documents').select(DOCUMENT_COLUMNS).where('id', '=', id),
+    )
+  )[0];
+
+/** The rows for `wanted`, which have an `id`, in that order. */
+export function findDocumentRows(context, wanted, columns) {
+  const row = fromCompany(context, 'documents').select(columns).whereRef('id', '=', 'wanted.id').limit(1);
+  return rowsOf(
+    context.db,
+    sql`select found.* from ${tableOf('wanted', wanted, { id: 'uuid' })}, lateral ${row} found`,
+  );
+}
 
 export async function requireDocument(context, entity, id) {
   const row = await findDocumentRow(context, id);
@@ -46,7 +66,7 @@ export async function requireDocument(context, entity, id) {
 
 export async function documentsWithStatus(context, entity, status) {
   const rows = await fromCompany(context, 'documents')
-    .selectAll()
+    .select(DOCUMENT_COLUMNS)
     .where('entity', '=', entity)
     .where('status', '=', status)
     .execute();
@@ -64,7 +84,7 @@ export async function insertDocument({ db, company, user, now }, { id = randomUU
       createdBy: user.id,
       createdAt: now,
     })
-    .returningAll()
+    .returning(DOCUMENT_COLUMNS)
     .executeTakeFirst();
   return documentOf(row);
 }
@@ -72,7 +92,7 @@ export async function insertDocument({ db, company, user, now }, { id = randomUU
 export async function replaceContent({ db, company }, document, content) {
   const row = await onRecord(db.updateTable('documents'), company, document.id)
     .set({ ...contentColumns(content), version: document.version + 1 })
-    .returningAll()
+    .returning(DOCUMENT_COLUMNS)
     .executeTakeFirst();
   return documentOf(row);
 }

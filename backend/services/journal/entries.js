@@ -1,12 +1,11 @@
-import { setImmediate as letOthersIn } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { accountName } from '../../../domain/accounts.js';
 import { amountText } from '../../../domain/decimal.js';
-import { readCursor, writeCursor } from '../../db/paging.js';
-import { contains, filtered } from '../../db/sql.js';
+import { pageOf } from '../../db/paging.js';
+import { contains, filtered, isAmong } from '../../db/sql.js';
+import { daysPostedTo } from '../ledger/postingDays.js';
+import { numberHas } from '../records/search.js';
 import { fromCompany } from '../records/tables.js';
-
-const ENTRIES_PER_STEP = 10_000;
 
 const OWN_LINES = sql`journal_lines l where l.company_id = e.company_id and l.entry_seq = e.seq`;
 
@@ -18,63 +17,37 @@ const LINES = sql`(
 
 const SOURCE_NUMBER = sql`(select number from documents where company_id = e.company_id and id = e.source_id)`;
 
-const touchesAccount = ({ company }, code) => sql`exists (select from ${OWN_LINES}
-  and l.account_id = (select id from accounts where company_id = ${company.id} and code = ${code}) offset 0)`;
+const accountWithCode = (context, code) =>
+  fromCompany(context, 'accounts').select('id').where('code', '=', code);
 
-const matchesSearch = (q) => contains(sql`e.memo || ' ' || ${SOURCE_NUMBER}`, q);
+const touchesAccount = (context, code) =>
+  sql`exists (select from ${OWN_LINES} and l.account_id = ${accountWithCode(context, code)} offset 0)`;
 
-const inOrder = (entries, { oldestFirst }) =>
-  entries.orderBy('date', oldestFirst ? 'asc' : 'desc').orderBy('seq', oldestFirst ? 'asc' : 'desc');
+function matchesSearch(context, q) {
+  const numbered = fromCompany(context, 'documents').select('id').where(numberHas(q));
+  return sql`(${contains(sql`memo`, q)} or ${isAmong('sourceId', numbered)})`;
+}
 
-/** The entries after `last` that pass the filters which have an index. */
-const candidates = (context, query, last) =>
-  inOrder(
-    filtered(fromCompany(context, 'journalEntries'), [
-      ['id', '=', query.id],
-      ['sourceId', '=', query.sourceId],
-      ['date', '>=', query.from],
-      ['date', '<=', query.to],
-      ['seq', '>', query.afterSeq],
-      [
-        sql`(date, seq)`,
-        query.oldestFirst ? '>' : '<',
-        last && sql`(${last.date}::date, ${last.seq}::bigint)`,
-      ],
-    ]).selectAll(),
-    query,
-  );
-
-const matchesInStep = (context, query, last) =>
-  inOrder(
-    filtered(context.db.selectFrom(candidates(context, query, last).limit(ENTRIES_PER_STEP).as('e')), [
-      ['sourceType', '=', query.sourceType],
-      ['seq', '<=', query.upToSeq],
-    ]),
-    query,
-  )
+const matchingEntries = (context, query) =>
+  filtered(fromCompany(context, 'journalEntries as e'), [
+    ['id', '=', query.id],
+    ['sourceId', '=', query.sourceId],
+    ['sourceType', '=', query.sourceType],
+    ['date', '>=', query.from],
+    ['date', '<=', query.to],
+    ['seq', '>', query.afterSeq],
+    ['seq', '<=', query.upToSeq],
+  ])
     .select(['seq', 'id', 'date', 'sourceType', 'sourceId', 'memo', 'postedAt'])
     .select([SOURCE_NUMBER.as('sourceNumber'), LINES.as('lines')])
-    .$if(Boolean(query.q), (rows) => rows.where(matchesSearch(query.q)))
+    .$if(Boolean(query.q), (rows) => rows.where(matchesSearch(context, query.q)))
     .$if(Boolean(query.accountCode), (rows) => rows.where(touchesAccount(context, query.accountCode)));
 
-/** A rare account or word may lie far back, so the journal is searched in short steps while other people post. */
-async function firstMatches(context, query, most) {
-  const [date, seq] = query.cursor ? readCursor(query.cursor, ['date', 'bigint']) : [];
-  const fitsOneStep = query.id || query.sourceId || query.afterSeq !== undefined;
-  const found = [];
-  for (let last = date && { date, seq }; ; await letOthersIn()) {
-    found.push(
-      ...(await matchesInStep(context, query, last)
-        .limit(most - found.length)
-        .execute()),
-    );
-    if (found.length === most || fitsOneStep) return found;
-    last = await candidates(context, query, last)
-      .offset(ENTRIES_PER_STEP - 1)
-      .limit(1)
-      .executeTakeFirst();
-    if (!last) return found;
-  }
+function orderFor(context, query) {
+  const { accountCode, sourceType, sourceId, oldestFirst } = query;
+  const subject = sourceType ?? (accountCode && sql`${accountWithCode(context, accountCode)}::text`);
+  const parts = !sourceId && daysPostedTo(context, subject, query);
+  return { keys: { date: 'date', seq: 'bigint' }, descending: !oldestFirst, parts };
 }
 
 export async function listJournal(context, query) {
@@ -84,12 +57,13 @@ export async function listJournal(context, query) {
     debit: amountText(debit, context.company.currencyDecimals),
     credit: amountText(credit, context.company.currencyDecimals),
   });
-  const found = await firstMatches(context, query, query.limit + 1);
-  const last = found[query.limit - 1];
+  const { items, nextCursor } = await pageOf(
+    matchingEntries(context, query),
+    orderFor(context, query),
+    query,
+  );
   return {
-    items: found
-      .slice(0, query.limit)
-      .map(({ seq, lines, ...entry }) => ({ ...entry, lines: lines.map(lineOf) })),
-    nextCursor: found.length > query.limit ? writeCursor([last.date, last.seq]) : null,
+    items: items.map(({ seq, lines, ...entry }) => ({ ...entry, lines: lines.map(lineOf) })),
+    nextCursor,
   };
 }

@@ -2,25 +2,22 @@ import { sql } from 'kysely';
 import { indexBy } from '../../../domain/collections.js';
 import { qtyText, sum } from '../../../domain/decimal.js';
 import { weightWarnings } from '../../../domain/logistics/weight.js';
-import { isAnyOf } from '../../db/sql.js';
+import { companyKey, isAnyOf, rowsOf } from '../../db/sql.js';
 import { fromCompany } from '../records/tables.js';
 
-/** What the delivery note `note` weighs, and whether every product on it has a weight. */
-export const NOTE_WEIGHT = sql`(
-  select trim_scale(round(coalesce(sum((line ->> 'qtyBase')::numeric * p.weight_kg), 0), 6)) as weight_kg,
-    bool_and(p.weight_kg is not null) as is_weighed
-  from json_array_elements(note.lines) line, lateral (
-    select weight_kg from products where company_id = note.company_id and id = (line ->> 'productId')::uuid limit 1) p)`;
-
-const weighedNotes = async (context, ids) =>
-  indexBy(
-    await fromCompany(context, 'documents as note')
-      .crossJoinLateral(NOTE_WEIGHT.as('weight'))
-      .select(['note.id', 'note.number', 'weightKg', 'isWeighed'])
-      .select(['customerName', 'destination'].map((field) => sql`details ->> ${sql.lit(field)}`.as(field)))
-      .where(isAnyOf('note.id', ids))
-      .execute(),
+async function weighedNotes({ db, company }, ids) {
+  const isWanted = sql`company_id = ${companyKey(company)} and id = wanted.id`;
+  const notes = await rowsOf(
+    db,
+    sql`
+      select note.*, weight_kg, is_weighed from unnest(${ids}::uuid[]) wanted(id), lateral (
+        select id, number, details ->> 'customerName' as customer_name, details ->> 'destination' as destination
+        from documents where ${isWanted} limit 1) note, lateral (
+        select weight_kg, is_weighed from shipped_notes where ${isWanted}
+        union all select weight_kg, is_weighed from weighed_notes where ${isWanted} and status = 'posted' limit 1) weight`,
   );
+  return indexBy(notes);
+}
 
 /** Gives each shipment its `notes`, their `weightKg`, the vehicle's `capacityKg` and any `warnings`. */
 export async function withCargo(context, shipments) {

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { deliveryNote } from '../../../domain/documents/deliveryNote.js';
 import { id, queryFlag } from '../../../domain/fields.js';
 import { against } from '../../../domain/ledger/entry.js';
+import { inHeader } from '../documents/filters.js';
 import { ledgerLine, prepareStockLines } from '../documents/lines.js';
 import { post } from '../ledger/post.js';
 import { leaveShipment } from './shipments.js';
@@ -22,11 +23,7 @@ export const deliveryNotes = {
     shipmentId: id,
     unplanned: queryFlag.describe('true leaves out notes that are in a shipment'),
   },
-  conditions: {
-    shipmentId: (shipmentId) => sql`results ->> 'shipmentId' = ${shipmentId}`,
-    unplanned: () => sql`results ->> 'shipmentId' is null`,
-  },
-  searchedBy: ['customerName', 'destination'],
+  conditions: { ...inHeader('shipmentId'), unplanned: () => sql`shipment_id is null` },
   prepare: prepareStockLines,
   actions: { post: deliver, reverse: leaveShipment },
 };

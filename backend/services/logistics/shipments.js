@@ -93,7 +93,7 @@ export async function leaveShipment(context, note) {
 export const shipments = {
   ...shipmentType,
   filters: { vehicleId: id },
-  searchedBy: ['vehicleId', 'driverLabel'],
+  searchedBy: ['vehicleId'],
   prepare: checkPlan,
   present: withCargo,
   afterSave: reassignNotes,

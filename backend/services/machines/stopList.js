@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { dayStart, shiftDay } from '../../../domain/dates.js';
 import { pageOf } from '../../db/paging.js';
 import { contains, filtered } from '../../db/sql.js';
-import { matchesWords } from '../masters/rows.js';
+import { matchesWords } from '../records/search.js';
 import { fromCompany } from '../records/tables.js';
 import { allStops, keptStops, stopOf, withReason } from './stopRows.js';
 

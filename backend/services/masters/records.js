@@ -8,8 +8,9 @@ import { changesTo } from '../records/changes.js';
 import { relink, usedInMessage, usesOf } from '../records/links.js';
 import { resolveReferences } from '../records/references.js';
 import { checkSameCreate, fingerprintOf } from '../records/retries.js';
+import { matchesWords } from '../records/search.js';
 import { fromCompany, onRecord, tableFor } from '../records/tables.js';
-import { matchesWords, recordOf, rowOf } from './rows.js';
+import { recordOf, rowOf } from './rows.js';
 import { PART } from './stamps.js';
 
 const rowsIn = (context, master) => fromCompany(context, tableFor(master.entity)).selectAll();

@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import { folded, searchable } from '../../../domain/search.js';
 import { naturalKey } from '../../../domain/sorting.js';
 
@@ -25,12 +24,3 @@ export function rowOf(master, record) {
 }
 
 export const recordOf = ({ companyId, sortKey, searchText, fingerprint, ...record }) => record;
-
-/** True where a `search_text` column has every word of `q`. */
-export const matchesWords = (column, q) =>
-  sql.join(
-    searchable(q)
-      .split(' ')
-      .map((word) => sql`strpos(${sql.ref(column)}, ${word}) > 0`),
-    sql` and `,
-  );

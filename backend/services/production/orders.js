@@ -51,7 +51,7 @@ export const productionOrders = {
   ...productionOrder,
   filters: { recipeId: id, productId: id, warehouseId: id, machineId: id, ...FINISHED_FILTERS },
   conditions: finishedConditions('completedOn'),
-  searchedBy: ['recipeId', 'machineId', 'note'],
+  searchedBy: ['recipeId', 'machineId'],
   prepare: (_context, order, { find }) => ({
     ...order,
     productId: find('recipes', order.recipeId).productId,

@@ -4,10 +4,10 @@ import { amountsAsText } from '../../../domain/decimal.js';
 import { invoiceStatus } from '../../../domain/purchasing/invoices.js';
 import { pageOf } from '../../db/paging.js';
 import { runPrepared } from '../../db/prepared.js';
-import { companyKey, contains, filtered } from '../../db/sql.js';
+import { companyKey, filtered } from '../../db/sql.js';
 import { STANDS } from '../documents/rows.js';
 import { blockedBy } from '../ledger/reversal.js';
-import { matchesWords } from '../masters/rows.js';
+import { matchesWords, numberHas } from '../records/search.js';
 import { fromCompany } from '../records/tables.js';
 import { changeInvoices, settleCredit } from './credit.js';
 
@@ -64,7 +64,7 @@ const hasStatus = (status, today) =>
     void: sql`void`,
   })[status];
 
-const matchesSearch = ({ company }, q) => sql`(${contains(sql`number`, q)} or supplier_id in (
+const matchesSearch = ({ company }, q) => sql`(${numberHas(q)} or supplier_id in (
   select id from suppliers where company_id = ${companyKey(company)} and ${matchesWords('searchText', q)}))`;
 
 const receivedInto = ({ company }, warehouseId) => sql`receipt_id in (select owner_id from record_links

@@ -33,7 +33,7 @@ const withProgress = ({ receivedBase = '0', receivedAmount, ...line }) => ({
 export const purchaseOrders = {
   ...purchaseOrder,
   filters: { supplierId: id, warehouseId: id, productId: id },
-  searchedBy: ['note'],
+  searchedBy: ['supplierId'],
   prepare: priceOrder,
   present: (_context, orders) => orders.map((order) => ({ ...order, lines: order.lines?.map(withProgress) })),
   actions: { confirm: orderRequests, cancel: releaseRequests },

@@ -113,7 +113,7 @@ async function withCurrentCodes(context, payments) {
 export const supplierPayments = {
   ...supplierPayment,
   filters: { supplierId: id, invoiceId: id },
-  searchedBy: ['note'],
+  searchedBy: ['supplierId'],
   prepare: preparePayment,
   present: withCurrentCodes,
   actions: { post: pay, reverse: unpay },

@@ -109,8 +109,8 @@ async function unreceive(context, receipt) {
 export const goodsReceipts = {
   ...goodsReceipt,
   filters: { poId: id, supplierId: id, warehouseId: id, productId: id, invoiceId: id },
-  conditions: inHeader('invoiceId'),
-  searchedBy: ['note'],
+  conditions: inHeader('invoiceId', 'supplierId', 'warehouseId'),
+  searchedBy: ['supplierId'],
   prepare: matchToOrder,
   actions: { post: receive, reverse: unreceive },
 };

@@ -2,12 +2,9 @@
 import { sql } from 'kysely';
 import { amountsAsText, amountText, isPositive, sum } from '../../../domain/decimal.js';
 import { companyKey, filtered, rowsOf } from '../../db/sql.js';
-import { HEADER_FIELDS } from '../documents/rows.js';
 import { withNames } from '../records/names.js';
 import { fromCompany } from '../records/tables.js';
 import { matchingInvoices } from './invoices.js';
-
-const SIGN = sql`(case when reversal_of_id is null then 1 else -1 end)`;
 
 function tabulated({ currencyDecimals }, rows, amounts) {
   const totalOf = (key) => [
@@ -29,13 +26,13 @@ export async function readPurchasing(context, query) {
     ['status', 'not in', ['draft', 'cancelled']],
     ['date', '>=', query.from],
     ['date', '<=', query.to],
-    [sql`details ->> 'supplierId'`, '=', query.supplierId],
-    [sql`details ->> 'warehouseId'`, '=', query.warehouseId],
+    ['supplierId', '=', query.supplierId],
+    ['warehouseId', '=', query.warehouseId],
   ]).select([
     'entity',
     'date',
-    sql`(details ->> 'supplierId')::uuid`.as('supplierId'),
-    sql`${SIGN} * (${HEADER_FIELDS} ->> 'total')::numeric`.as('total'),
+    'supplierId',
+    sql`case when reversal_of_id is null then total else -total end`.as('total'),
   ]);
   const totalOf = (entity) => sql`coalesce(sum(total) filter (where entity = ${entity}), 0)`;
   const groups = await rowsOf(
@@ -57,14 +54,14 @@ export async function readPurchasing(context, query) {
   };
 }
 
-/** By how much the postings dated after `day` have reduced each invoice. */
-const reducedAfter = ({ company }, day) => sql`
-  select part."invoiceId" as id, ${SIGN} * case entity
-    when 'goods-receipts' then -part.total when 'purchase-returns' then part.total else part.amount end as amount
-  from documents, jsonb_to_recordset(coalesce(${HEADER_FIELDS} -> 'allocations', jsonb_build_array(${HEADER_FIELDS})))
-    as part("invoiceId" uuid, amount numeric, total numeric)
-  where company_id = ${companyKey(company)} and entity in ('goods-receipts', 'purchase-returns', 'supplier-payments')
-    and status = 'posted' and date > ${day}`;
+/** What was left of each invoice at the end of `day`, where that was not nothing. */
+const leftOn = ({ company }, day) => sql`
+  select id, sum(amount) as amount from (
+    select id, amount * (1 - void::int - (date > ${day})::int) - paid - returned as amount
+    from supplier_invoices where company_id = ${companyKey(company)}
+    union all
+    select invoice_id, amount from invoice_reductions where company_id = ${companyKey(company)} and date > ${day}) parts
+  where amount <> 0 group by id having sum(amount) <> 0`;
 
 /** Winds the invoices back to the day, and lets the credit that there was then settle the oldest of them. */
 export async function readPayables(context, { to, asOf = to ?? context.today, supplierId, warehouseId }) {
@@ -72,15 +69,9 @@ export async function readPayables(context, { to, asOf = to ?? context.today, su
   const balances = await rowsOf(
     context.db,
     sql`
-      with later as (${reducedAfter(context, asOf)}), unsettled as (
-        select max(supplier_id) as supplier_id, max(date) as date, max(seq) as seq, max(due_date) as due_date,
-          greatest(sum(amount), 0) as owed, least(sum(amount), 0) as credit
-        from (
-          select id, case when void then 0 else amount - paid - returned end as amount,
-            supplier_id::text, date, seq, due_date from ${invoices} i
-          where amount <> paid + returned or id in (select id from later)
-          union all select *, null, null, null, null from later) parts
-        group by id having sum(amount) <> 0 and count(seq) > 0
+      with unsettled as (
+        select supplier_id, date, seq, due_date, greatest(rest.amount, 0) as owed, least(rest.amount, 0) as credit
+        from (${leftOn(context, asOf)}) rest, lateral ${invoices.whereRef('id', '=', 'rest.id').limit(1)} invoice
       ), credited as (
         select *, least(owed, greatest(0, sum(owed) over (partition by supplier_id order by date, seq)
           + sum(credit) over (partition by supplier_id))) as balance

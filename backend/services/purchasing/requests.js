@@ -15,7 +15,6 @@ export const purchaseRequests = {
   ...purchaseRequest,
   filters: { productId: id, requestedBy: id, approvedBy: id, poId: id },
   conditions: inHeader('requestedBy', 'approvedBy', 'poId'),
-  searchedBy: ['note'],
   prepare: ({ user }, request, { existing, find }) => ({
     ...request,
     requestedBy: existing?.requestedBy ?? user.id,

@@ -10,7 +10,7 @@ import { hasWordsOf, searchable } from '../../../domain/search.js';
 import { fromBase } from '../../../domain/units.js';
 import { inHeader } from '../documents/filters.js';
 import { badLine, completeLines, ledgerLine } from '../documents/lines.js';
-import { documentOf, requireDocument } from '../documents/rows.js';
+import { DOCUMENT_COLUMNS, documentOf, requireDocument } from '../documents/rows.js';
 import { post } from '../ledger/post.js';
 import { withNames } from '../records/names.js';
 import { adding, changeInvoices } from './credit.js';
@@ -52,7 +52,7 @@ async function loadReceipt(context, receiptId) {
       'Goods can only be returned from a receipt that is posted and not reversed',
     );
   }
-  const returns = await standingOn(context, receipt, ['purchase-returns']).selectAll().execute();
+  const returns = await standingOn(context, receipt, ['purchase-returns']).select(DOCUMENT_COLUMNS).execute();
   return { receipt, unreturned: unreturnedOf(receipt, returns.map(documentOf)) };
 }
 
@@ -130,8 +130,8 @@ async function sendBack(context, document) {
 export const purchaseReturns = {
   ...purchaseReturn,
   filters: { receiptId: id, supplierId: id, warehouseId: id, productId: id, invoiceId: id },
-  conditions: inHeader('invoiceId'),
-  searchedBy: ['reason'],
+  conditions: inHeader('invoiceId', 'supplierId', 'warehouseId'),
+  searchedBy: ['supplierId'],
   prepare: matchToReceipt,
   actions: {
     post: sendBack,

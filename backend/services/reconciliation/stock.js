@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
-import { sumOverProducts } from '../reports/productPages.js';
-import { movesSince, productsPerStep } from '../reports/reading.js';
+import { sumOverProducts } from '../reports/productSteps.js';
+import { movesSince, stepsOverProducts } from '../reports/reading.js';
 
 /** Each kind of row adds to, or takes from, totals that must come to zero for every shelf and every pool. */
 const gapsIn = (inStep) => sql`
@@ -22,7 +22,8 @@ const gapsIn = (inStep) => sql`
 
 /** Holds balances and layers against the moves, some products at a time. Gives the faults, and the value at `upToSeq`. */
 export async function auditStock(context, upToSeq) {
-  return sumOverProducts(context, await productsPerStep(context), (inRange) => {
+  const { stepSize } = await stepsOverProducts(context);
+  return sumOverProducts(context, stepSize, (inRange) => {
     const inStep = inRange('productId');
     return sql`
       select sum(shelves_off) + count(*) filter (where pool_gap <> 0 or value_gap <> 0) as balances_off,

@@ -2,13 +2,13 @@ import { groupBy } from '../../../domain/collections.js';
 import { ENTITIES, referencesIn } from '../../../domain/references.js';
 import { invalidField } from '../../../domain/refusal.js';
 import { isAnyOf } from '../../db/sql.js';
-import { documentOf } from '../documents/rows.js';
+import { DOCUMENT_COLUMNS, documentOf } from '../documents/rows.js';
 import { fromCompany, tableFor } from './tables.js';
 
 async function loadRecords(context, entity, ids) {
-  const query = fromCompany(context, tableFor(entity)).selectAll().where(isAnyOf('id', ids));
-  if (!ENTITIES[entity].isDocument) return query.execute();
-  return (await query.where('entity', '=', entity).execute()).map(documentOf);
+  const query = fromCompany(context, tableFor(entity)).where(isAnyOf('id', ids));
+  if (!ENTITIES[entity].isDocument) return query.selectAll().execute();
+  return (await query.select(DOCUMENT_COLUMNS).where('entity', '=', entity).execute()).map(documentOf);
 }
 
 /**

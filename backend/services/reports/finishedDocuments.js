@@ -1,8 +1,9 @@
-// For reports that add up finished documents by product, with a chart by day.
+// For reports that add up finished documents by product, with a chart by day. They read `finished_lines`.
 import { sql } from 'kysely';
 import { amountsAsText, qtyText } from '../../../domain/decimal.js';
 import { date as dateField } from '../../../domain/fields.js';
-import { filtered, rowsOf } from '../../db/sql.js';
+import { pageOf } from '../../db/paging.js';
+import { filtered, inSnapshot, isAmong, rowsOf } from '../../db/sql.js';
 import { fromCompany } from '../records/tables.js';
 
 const dayIn = (dayField) => sql`results ->> ${sql.lit(dayField)}`;
@@ -14,44 +15,51 @@ export const finishedConditions = (dayField) => ({
   finishedTo: (day) => sql`${dayIn(dayField)} <= ${day}`,
 });
 
-const REVERSED_ON = sql`(select date::text from documents r where r.company_id = d.company_id and r.id = d.reversed_by_id)`;
-
 /**
- * The documents whose last step, dated by `dayField` in their results, fell in the period, and with a `sign` of -1
- * those reversed in it, as in the journal. One that did both is left out. Selects `day` and `sign`.
+ * The lines of the documents that were finished in the period, and with a `sign` of -1 of those reversed in it, as in
+ * the journal. One that did both is left out.
  */
-export function finishedDocuments(context, entity, dayField, { from = '0', to = '9', ...header }) {
-  const finishedOn = dayIn(dayField);
-  const inPeriod = (day) => sql`coalesce(${day} between ${from} and ${to}, false)`;
-  const ifFinished = (then, otherwise) =>
-    sql`case when ${inPeriod(finishedOn)} then ${then} else ${otherwise} end`;
-  return filtered(fromCompany(context, 'documents as d').where(finishedOn, 'is not', null), [
+function linesOfPeriod(context, entity, { from = '-infinity', to = 'infinity', ...ids }) {
+  const inPeriod = (day) => sql`(${day} between ${from}::date and ${to}::date)`;
+  const isFinished = inPeriod(sql`finished_on`);
+  const lines = filtered(fromCompany(context, 'finishedLines'), [
     ['entity', '=', entity],
-    [inPeriod(finishedOn), '<>', inPeriod(REVERSED_ON)],
-    ...Object.entries(header).map(([field, id]) => [sql`details ->> ${sql.lit(field)}`, '=', id]),
-  ]).select([ifFinished(finishedOn, REVERSED_ON).as('day'), ifFinished(sql`1`, sql`-1`).as('sign')]);
+    [isFinished, '<>', sql`coalesce(${inPeriod(sql`reversed_on`)}, false)`],
+    ...['warehouseId', 'machineId', 'vehicleId'].map((field) => [field, '=', ids[field]]),
+  ]);
+  return sql`(
+    select *, case when ${isFinished} then finished_on else reversed_on end as date,
+      case when ${isFinished} then 1 else -1 end as sign
+    from ${lines.selectAll()} line) line`;
 }
 
-/** Adds up the named columns of `facts`, a query that also has `product_id`, `day` and `sign`. Gives `{rows, days, totals}`. */
-export async function sumByProductAndDay({ db, company }, facts, { quantities, amounts }) {
-  const sums = [...quantities, ...amounts].map((key) =>
-    sql`coalesce(sum(sign * ${sql.ref(key)}::numeric), 0)`.as(key),
-  );
-  const groups = await rowsOf(
-    db,
-    sql`
-      select * from (
-        select product_id::uuid, day as date, ${sql.join(sums)} from (${facts}) facts
-        group by grouping sets (product_id, day, ())) sums
-      order by (select sort_key from products where company_id = ${company.id} and id = sums.product_id)`,
-  );
-  const shown = groups.map((group) => ({
-    ...amountsAsText(group, amounts, company.currencyDecimals),
-    ...Object.fromEntries(quantities.map((key) => [key, qtyText(group[key])])),
-  }));
-  return {
-    rows: shown.filter((group) => group.productId).map(({ date, ...row }) => row),
-    days: shown.filter((group) => group.date),
-    totals: shown.find((group) => !group.productId && !group.date),
-  };
-}
+/** Adds up figures, each given as SQL on a line. Gives a page of `rows` by product, the `days` and the `totals`. */
+export const sumByProductAndDay = (context, entity, query, { quantities, amounts }) =>
+  inSnapshot(context.db, async (db) => {
+    const lines = linesOfPeriod(context, entity, query);
+    const sums = sql.join(
+      Object.entries({ ...quantities, ...amounts }).map(([key, figure]) =>
+        sql`coalesce(sum(sign * (${figure})), 0)::numeric`.as(key),
+      ),
+    );
+    const shown = (group) => ({
+      ...amountsAsText(group, Object.keys(amounts), context.company.currencyDecimals),
+      ...Object.fromEntries(Object.keys(quantities).map((key) => [key, qtyText(group[key])])),
+    });
+    const products = fromCompany({ ...context, db }, 'products as p')
+      .where(isAmong('p.id', sql`(select distinct product_id from ${lines})`))
+      .crossJoinLateral(sql`(select ${sums} from ${lines} where product_id = p.id)`.as('sums'))
+      .select('p.id as productId')
+      .selectAll('sums');
+    const { items, nextCursor } = await pageOf(products, { keys: { sortKey: 'text' } }, query);
+    const days = await rowsOf(
+      db,
+      sql`select date, ${sums} from ${lines} where product_id is null group by rollup (date)`,
+    );
+    return {
+      rows: items.map(shown),
+      nextCursor,
+      days: days.filter(({ date }) => date),
+      totals: shown(days.find(({ date }) => !date)),
+    };
+  });

@@ -2,7 +2,8 @@ import { sql } from 'kysely';
 import { shiftDay } from '../../../domain/dates.js';
 import { amountsAsText, sum } from '../../../domain/decimal.js';
 import { AGES } from '../../../domain/reports/stock.js';
-import { byWarehouse, inWarehouse, pageOfProducts, sumOverProducts } from './productPages.js';
+import { byWarehouse, inWarehouse, pageOfProducts } from './productPages.js';
+import { sumOverProducts } from './productSteps.js';
 import { movesSince, ownMovesSince, readingAt } from './reading.js';
 
 const VALUES = AGES.map(({ valueKey }) => valueKey);

@@ -3,7 +3,7 @@ import { shiftDay } from '../../../domain/dates.js';
 import { amountText, sum, unitCostText } from '../../../domain/decimal.js';
 import { byWarehouse, NO_ROWS, pageOfProducts } from './productPages.js';
 import { PRODUCTS_PER_STEP, readingAt } from './reading.js';
-import { stockOfProduct, valueByDay } from './stockHistory.js';
+import { productsStocked, stockOfProduct, valueByDay } from './stockHistory.js';
 
 const FIELDS = ['warehouseId', 'warehouseName', 'qtyBase', 'value'];
 
@@ -23,7 +23,8 @@ export async function readInventoryValue(context, query) {
   if (!asOf) reading.stepSize = PRODUCTS_PER_STEP;
   const days = await valueByDay(context, reading, { warehouseId, to: asOf });
   const holdings = holdingsOfProduct(context, reading, warehouseId, asOf);
-  const page = days.length ? await pageOfProducts(context, reading, holdings, FIELDS) : NO_ROWS;
+  const sift = asOf && (() => productsStocked(context, reading, { warehouseId, from: 'infinity', to: asOf }));
+  const page = days.length ? await pageOfProducts(context, reading, holdings, FIELDS, sift) : NO_ROWS;
   for (const row of page.rows) {
     row.avgCost = unitCostText(row.value, row.qtyBase, decimals);
     row.value = amountText(row.value, decimals);

@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import { qtyText } from '../../../domain/decimal.js';
 import { onOrder } from './onOrder.js';
-import { inWarehouse, NO_ROWS, pageOfProducts, sumOverProducts } from './productPages.js';
+import { inWarehouse, NO_ROWS, pageOfProducts } from './productPages.js';
+import { sumOverProducts } from './productSteps.js';
 import { movesSince, ownMovesSince, readingAt } from './reading.js';
 
 const PRODUCTS_PER_STEP = 50_000;

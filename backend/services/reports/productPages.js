@@ -1,8 +1,7 @@
 // The stock reports walk the products in short steps, so that other people post in between.
 import { setImmediate as letOthersIn } from 'node:timers/promises';
 import { sql } from 'kysely';
-import { sum } from '../../../domain/decimal.js';
-import { companyKey, rowsOf, textRowsOf } from '../../db/sql.js';
+import { companyKey, isAnyOf, rowsOf, textRowsOf } from '../../db/sql.js';
 import { labelIn } from '../records/names.js';
 import { cursorAt, movedSince } from './reading.js';
 
@@ -23,15 +22,23 @@ function recordOf(fields, texts) {
   return record;
 }
 
+/** At the rate so far, the page would pass over a tenth of all products: as slow as sifting them all at once. */
+function isSparse({ limit, productCount }, walked, found) {
+  const passed = walked - found;
+  return passed > productCount / 100 && passed * (limit - found) > (found * productCount) / 10;
+}
+
 /**
  * One page of rows, by product code. `rowsOfProduct` is SQL for the rows of product `p`: their `fields`, and a text
- * column `place` that tells them apart.
+ * column `place` that tells them apart. `sift()` gives the ids of all the products that may have rows.
  */
-export async function pageOfProducts({ db, company }, reading, rowsOfProduct, fields) {
+export async function pageOfProducts({ db, company }, reading, rowsOfProduct, fields, sift) {
   const { limit } = reading;
   const shown = [...PRODUCT_FIELDS, ...fields];
-  const productsFrom = (sortKey) =>
-    sql`from products where company_id = ${companyKey(company)} and sort_key >= ${sortKey} order by sort_key`;
+  let sifted;
+  const productsFrom = (sortKey) => sql`
+    from products where company_id = ${companyKey(company)} and sort_key >= ${sortKey}
+      and ${sifted ? isAnyOf('id', sifted) : sql`true`} order by sort_key`;
   const step = (sortKey, most) => sql`
     select p.sort_key, p.id as product_id, p.name as product_name, p.code as product_code,
       ${labelIn(company, 'units', 'code', 'p.baseUnitId')} as product_unit, found.*
@@ -42,7 +49,8 @@ export async function pageOfProducts({ db, company }, reading, rowsOfProduct, fi
 
   const columns = sql.join([...shown, 'sortKey', 'place'].map((field) => sql.ref(field)));
   const rows = [];
-  for (let from = reading; from; await letOthersIn()) {
+  for (let from = reading, walked = 0; from; walked += reading.stepSize, await letOthersIn()) {
+    if (isSparse(reading, walked, rows.length)) sifted ??= await sift?.();
     const found = sql`(${step(from.sortKey, limit + 1 - rows.length)}) rows`;
     rows.push(...(await textRowsOf(db, columns, found)));
     if (rows.length > limit) break;
@@ -56,23 +64,4 @@ export async function pageOfProducts({ db, company }, reading, rowsOfProduct, fi
     rows: rows.slice(0, limit).map((texts) => recordOf(shown, texts)),
     nextCursor: next ? cursorAt(reading, next) : null,
   };
-}
-
-/** Adds up the one row that `totalsOf(inStep)` selects in each step. `inStep(column)` is SQL for that step's products. */
-export async function sumOverProducts({ db, company }, stepSize, totalsOf) {
-  const parts = [];
-  for (let first = '00000000-0000-0000-0000-000000000000'; first; await letOthersIn()) {
-    const [next] = await rowsOf(
-      db,
-      sql`select id from products where company_id = ${companyKey(company)} and id >= ${first}
-        order by id offset ${stepSize} limit 1`,
-    );
-    const inStep = (column) => sql`company_id = ${companyKey(company)} and ${sql.ref(column)} >= ${first}
-      and ${next ? sql`${sql.ref(column)} < ${next.id}` : sql`true`}`;
-    parts.push(...(await rowsOf(db, totalsOf(inStep))));
-    first = next?.id;
-  }
-  return Object.fromEntries(
-    Object.keys(parts[0]).map((name) => [name, sum(parts, (part) => String(part[name] ?? 0)).toString()]),
-  );
 }

@@ -6,13 +6,14 @@ import { companyKey, rowsOf } from '../../db/sql.js';
 export const PRODUCTS_PER_STEP = 5000;
 const MOVES_PER_STEP = 20_000;
 
-/** How many products' moves can be read without holding others up. */
-export async function productsPerStep({ db, company }) {
+/** How many products there are, and how many of them can have their moves read without holding others up. */
+export async function stepsOverProducts({ db, company }) {
   const [{ count }] = await rowsOf(
     db,
     sql`select count(*) from products where company_id = ${companyKey(company)}`,
   );
-  return Math.min(PRODUCTS_PER_STEP, Math.ceil((MOVES_PER_STEP * (count + 1)) / (company.lastMoveSeq + 1)));
+  const fitting = Math.ceil((MOVES_PER_STEP * (count + 1)) / (company.lastMoveSeq + 1));
+  return { productCount: count, stepSize: Math.min(PRODUCTS_PER_STEP, fitting) };
 }
 
 /**
@@ -24,7 +25,7 @@ export async function readingAt(context, { cursor, limit }, carried = []) {
     ? readCursor(cursor, ['bigint', 'text', 'text', ...carried.map(() => 'numeric')])
     : [context.company.lastMoveSeq, '', ''];
   const totals = cursor && Object.fromEntries(carried.map((name, index) => [name, figures[index]]));
-  return { upToSeq, sortKey, place, totals, stepSize: await productsPerStep(context), limit };
+  return { upToSeq, sortKey, place, totals, ...(await stepsOverProducts(context)), limit };
 }
 
 export const cursorAt = ({ upToSeq, totals }, [sortKey, place]) =>

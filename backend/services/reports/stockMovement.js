@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { amountsAsText, sum } from '../../../domain/decimal.js';
 import { NO_ROWS, pageOfProducts } from './productPages.js';
 import { readingAt } from './reading.js';
-import { stockOfProduct, valueByDay } from './stockHistory.js';
+import { productsStocked, stockOfProduct, valueByDay } from './stockHistory.js';
 
 const QUANTITIES = ['openingQty', 'inQty', 'outQty', 'closingQty'];
 const VALUES = ['openingValue', 'inValue', 'outValue', 'closingValue'];
@@ -22,8 +22,15 @@ export async function readStockMovement(context, query) {
   const days = await valueByDay(context, reading, query);
   const isEarlier = ({ date }) => date < (query.from ?? '');
   const period = days.filter((day) => !isEarlier(day));
+  const sift = () => productsStocked(context, reading, query);
   const page = days.length
-    ? await pageOfProducts(context, reading, movementOfProduct(reading, query), [...QUANTITIES, ...VALUES])
+    ? await pageOfProducts(
+        context,
+        reading,
+        movementOfProduct(reading, query),
+        [...QUANTITIES, ...VALUES],
+        sift,
+      )
     : NO_ROWS;
   return {
     ...page,

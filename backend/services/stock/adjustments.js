@@ -27,7 +27,6 @@ function checkNotFromCount(_context, { kind }) {
 export const adjustments = {
   ...adjustment,
   filters: { warehouseId: id, productId: id, countId: id, kind: choice(['adjust', 'opening', 'count']) },
-  searchedBy: ['reason'],
   prepare: prepareStockLines,
   actions: { post: postAdjustment, reverse: checkNotFromCount },
 };

@@ -1,9 +1,11 @@
 import { sql } from 'kysely';
 import { amountText, Decimal, qtyText, share, unitCostText } from '../../../domain/decimal.js';
 import { pageOf, readCursor } from '../../db/paging.js';
-import { matchesWords } from '../masters/rows.js';
+import { filtered, isAnyOf, rowsIfFew } from '../../db/sql.js';
+import { matchesWords } from '../records/search.js';
 import { fromCompany } from '../records/tables.js';
 
+const FEW_PRODUCTS = 2000;
 const ORDER = { keys: { 'p.sortKey': 'text', 'b.warehouseId': 'uuid', 'b.shelfKey': 'text' } };
 
 const shelfRowsOfProduct = (warehouseId) => sql`(
@@ -28,14 +30,29 @@ function balanceOf({ qty, poolQty, poolValue, qtyUpToHere, shelfKey, ...place },
   };
 }
 
+/** The products in a warehouse or on a shelf, if they are too few to be found by going through all of them. */
+async function fewProductsIn(context, { warehouseId, shelfId }) {
+  if (!warehouseId && !shelfId) return null;
+  const held = filtered(fromCompany(context, 'stockBalances').select('productId').where('qty', '>', 0), [
+    [
+      'warehouseId',
+      '=',
+      warehouseId ?? fromCompany(context, 'shelves').select('warehouseId').where('id', '=', shelfId),
+    ],
+    ['shelfId', '=', shelfId],
+  ]);
+  return (await rowsIfFew(held, FEW_PRODUCTS))?.map(({ productId }) => productId);
+}
+
 /** Shelves that hold stock, by product code and then shelf. */
 export async function listBalances(context, query) {
   const { productId, warehouseId, shelfId, q, cursor } = query;
+  const productIds = productId ? [productId] : await fewProductsIn(context, query);
   const balances = fromCompany(context, 'products as p')
     .crossJoinLateral(shelfRowsOfProduct(warehouseId).as('b'))
     .select('p.id as productId')
     .selectAll('b')
-    .$if(Boolean(productId), (rows) => rows.where('p.id', '=', productId))
+    .$if(Boolean(productIds), (rows) => rows.where(isAnyOf('p.id', productIds)))
     .$if(Boolean(shelfId), (rows) => rows.where('b.shelfId', '=', shelfId))
     .$if(Boolean(q), (rows) => rows.where(matchesWords('p.searchText', q)))
     // Lets the index skip the products of earlier pages.

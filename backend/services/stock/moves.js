@@ -1,12 +1,14 @@
 import { sql } from 'kysely';
 import { amountText, Decimal, qtyText, unitCostText } from '../../../domain/decimal.js';
 import { pageOf, readCursor, writeCursor } from '../../db/paging.js';
-import { filtered, inSnapshot } from '../../db/sql.js';
-import { matchesWords } from '../masters/rows.js';
+import { filtered, inSnapshot, isAmong, rowsIfFew, rowsOf, tableOf } from '../../db/sql.js';
+import { daysPostedTo } from '../ledger/postingDays.js';
+import { matchesWords } from '../records/search.js';
 import { fromCompany } from '../records/tables.js';
 
 const MOVES_SHOWN = 200;
-const NEWEST_FIRST = { keys: { 'm.date': 'date', 'm.seq': 'bigint' }, descending: true };
+const FEW_PRODUCTS = 200;
+const NEWEST_FIRST = { keys: { date: 'date', seq: 'bigint' }, descending: true };
 
 const REMAINING_QTY = sql`(
   select coalesce(sum((
@@ -14,16 +16,12 @@ const REMAINING_QTY = sql`(
       = (m.company_id, m.product_id, m.warehouse_id, (layer ->> 'date')::date, m.seq))), 0)
   from json_array_elements(m.layers) layer where m.kind = 'in')`.as('remainingQty');
 
-const productsMatching = (context, q) =>
-  fromCompany(context, 'products').select('id').where(matchesWords('searchText', q));
-
 const movesWhere = (
   context,
-  { q, productId, warehouseId, shelfId, sourceType, sourceId, from, to, afterSeq, upToSeq },
+  { productId, warehouseId, shelfId, sourceType, sourceId, from, to, afterSeq, upToSeq },
 ) =>
   filtered(fromCompany(context, 'stockMoves as m'), [
     ['m.productId', '=', productId],
-    ['m.productId', 'in', q && productsMatching(context, q)],
     ['m.warehouseId', '=', warehouseId],
     ['m.shelfId', '=', shelfId],
     ['m.sourceType', '=', sourceType],
@@ -43,13 +41,31 @@ const moveOf = ({ companyId, seq, layers, qtyBase, value, remainingQty, ...move 
   remainingQty: qtyText(remainingQty),
 });
 
+/** Gives the `seq` of each move on the page, by whichever way passes over the fewest others. */
+async function findMoves(context, query) {
+  const { q, productId, sourceId, shelfId, sourceType, warehouseId } = query;
+  const moves = movesWhere(context, query).select(['date', 'seq']);
+  const named = q && fromCompany(context, 'products').select('id').where(matchesWords('searchText', q));
+  const few = named && (await rowsIfFew(named, FEW_PRODUCTS));
+  if (few) {
+    const rows = context.db.selectFrom(sql`(select * from ${tableOf('few', few, { id: 'uuid' })})`.as('few'));
+    return pageOf(moves, { ...NEWEST_FIRST, parts: { rows, key: 'few.id', column: 'productId' } }, query);
+  }
+  const parts = !productId && !sourceId && daysPostedTo(context, shelfId ?? sourceType ?? warehouseId, query);
+  return pageOf(named ? moves.where(isAmong('productId', named)) : moves, { ...NEWEST_FIRST, parts }, query);
+}
+
 async function pageOfMoves(context, query) {
-  const page = await pageOf(
-    movesWhere(context, query).selectAll('m').select(REMAINING_QTY),
-    NEWEST_FIRST,
-    query,
+  const { items, nextCursor } = await findMoves(context, query);
+  const move = fromCompany(context, 'stockMoves as m')
+    .selectAll()
+    .select(REMAINING_QTY)
+    .whereRef('seq', '=', 'wanted.seq');
+  const rows = await rowsOf(
+    context.db,
+    sql`select move.* from ${tableOf('wanted', items, { seq: 'bigint' })}, lateral ${move.limit(1)} move`,
   );
-  return { ...page, items: page.items.map((row) => moveOf(row, context.company.currencyDecimals)) };
+  return { items: rows.map((row) => moveOf(row, context.company.currencyDecimals)), nextCursor };
 }
 
 /** Where a product's history starts from: its stock at the end of `to`, and the last move that this counts. */

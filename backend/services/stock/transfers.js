@@ -57,7 +57,7 @@ function prepareTransfer(_context, document, { find }) {
 export const transfers = {
   ...transfer,
   filters: { warehouseId: id, fromWarehouseId: id, toWarehouseId: id, productId: id },
-  searchedBy: ['fromWarehouseId', 'toWarehouseId', 'note'],
+  searchedBy: ['fromWarehouseId', 'toWarehouseId'],
   prepare: prepareTransfer,
   present: withoutAges,
   actions: { post: dispatch, receive },
