@@ -1,5 +1,5 @@
 // What a count's differences come to, and what stands in the way of posting them.
-import { groupBy } from '../collections.js';
+import { groupBy, merged } from '../collections.js';
 import {
   Decimal,
   divide,
@@ -37,7 +37,7 @@ function offset(lines, qty) {
   return lines.map((line) => {
     const shelvedQty = min(sizeOf(line), left);
     left = left.minus(shelvedQty);
-    return { ...line, shelvedQty, netQty: sizeOf(line).minus(shelvedQty) };
+    return merged(line, { shelvedQty, netQty: sizeOf(line).minus(shelvedQty) });
   });
 }
 
@@ -84,7 +84,7 @@ export function blockerOf(line) {
   if (!isCounted(line)) return null;
   if (line.moves.some((move) => move.isCorrection && move.postedAt >= line.countedAt)) return 'adjusted';
   if (!isDifferent(line)) return null;
-  if (isNegative(bookQty(line).plus(line.difference))) return 'below_zero';
+  if (isNegative(Decimal(line.difference).plus(bookQty(line)))) return 'below_zero';
   return line.value === null ? 'cost_needed' : null;
 }
 

@@ -1,6 +1,7 @@
-// What one line says, given its entries and the moves on its shelf since the freeze. Instants are Dates.
+// What one line says, given its entries and the moves on its shelf since the freeze. Instants are Dates, and
+// quantities are text with no trailing zeros.
 // An entry's kind is `count` or `paper` for a figure that someone counted, and otherwise a decision about the line.
-import { Decimal, isZero, qtyText, sum } from '../decimal.js';
+import { Decimal, qtyText, sum } from '../decimal.js';
 
 const DECISIONS = ['choice', 'recount', 'zero'];
 
@@ -29,21 +30,22 @@ function latestOfEach(entries) {
   return [...latest.values()];
 }
 
-const afterMoves = (systemQty, moves) => sum(moves, (move) => move.qtyBase).plus(systemQty);
+const afterMoves = (systemQty, moves) =>
+  moves.length ? qtyText(sum(moves, (move) => move.qtyBase).plus(systemQty)) : systemQty;
 
 /** What the books hold on the line's shelf now. */
 export const bookQty = ({ systemQty, moves }) => afterMoves(systemQty, moves);
 
 function figureOf({ systemQty, moves }, { id, qty, countedBy, countedAt }) {
   const before = moves.filter(({ happenedAt }) => happenedAt < countedAt);
-  const expected = afterMoves(systemQty, before);
+  const [counted, expectedQty] = [Decimal(qty), afterMoves(systemQty, before)];
   return {
     entryId: id,
     countedBy,
     countedAt,
-    countedQty: qtyText(qty),
-    expectedQty: qtyText(expected),
-    difference: qtyText(Decimal(qty).minus(expected)),
+    countedQty: qtyText(counted),
+    expectedQty,
+    difference: qtyText(counted.minus(expectedQty)),
   };
 }
 
@@ -53,11 +55,12 @@ export function assess(line) {
   const figures = latestOfEach(live).map((entry) => figureOf(line, entry));
   if (!figures.length) {
     const state = live[0]?.kind === 'recount' ? 'recount' : 'uncounted';
-    return { state, countedQty: null, expectedQty: qtyText(bookQty(line)), difference: null };
+    return { state, countedQty: null, expectedQty: bookQty(line), difference: null };
   }
-  const { entryId, ...standing } = last(figures);
-  const agree = figures.every(({ difference }) => difference === standing.difference);
-  return agree ? { state: 'counted', ...standing } : { state: 'conflict', ...standing, rivals: figures };
+  const { countedBy, countedAt, countedQty, expectedQty, difference } = last(figures);
+  const standing = { state: 'counted', countedBy, countedAt, countedQty, expectedQty, difference };
+  const agree = figures.every((figure) => figure.difference === difference);
+  return agree ? standing : { ...standing, state: 'conflict', rivals: figures };
 }
 
 /** For people who counted separate piles: their figures added up, at the later time. */
@@ -75,7 +78,7 @@ export function timeOfChoice({ rivals }, { qty, entryId }) {
 
 export const isCounted = (line) => line.countedQty != null;
 
-export const isDifferent = (line) => line.difference != null && !isZero(line.difference);
+export const isDifferent = (line) => line.difference != null && line.difference !== '0';
 
 export const isFlagged = (line) =>
   line.state === 'conflict' || line.state === 'recount' || Boolean(line.note);

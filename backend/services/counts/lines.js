@@ -21,7 +21,7 @@ async function readLines({ db, company }, count, places) {
   const rows = await textRowsOf(
     db,
     sql`l.product_id, p.code, p.name, p.base_unit_id, ${labelIn(company, 'units', 'code', 'p.baseUnitId')},
-      p.barcode, p.conversions, l.shelf_id, s.code, l.revision, l.system_qty, l.note, l.unit_cost, l.value, l.shelved_qty`,
+      p.barcode, p.conversions, l.shelf_id, s.code, l.revision, trim_scale(l.system_qty), l.note, l.unit_cost, l.value, l.shelved_qty`,
     sql`${rowsOfCount(company, count, 'count_lines', places)} l,
       lateral (select * from products where company_id = l.company_id and id = l.product_id limit 1) p,
       lateral (select * from shelves where company_id = l.company_id and id = l.shelf_id limit 1) s
@@ -51,7 +51,7 @@ async function readLines({ db, company }, count, places) {
   );
 }
 
-const inMilliseconds = (column) => sql`(extract(epoch from ${sql.ref(column)}) * 1000)::bigint`;
+const inMilliseconds = (column) => sql`(date_part('epoch', ${sql.ref(column)}) * 1000)::bigint`;
 
 async function readEntries({ db, company }, count, places) {
   const rows = await textRowsOf(
@@ -87,7 +87,8 @@ export async function loadLines(context, count, places = sql`true`) {
   const moves = groupBy(await rowsOf(context.db, movesQuery(context.company, count, places)), placeKey);
   for (const line of lines) {
     const key = placeKey(line);
-    Object.assign(line, { entries: entries.get(key) ?? [], moves: moves.get(key) ?? [] });
+    line.entries = entries.get(key) ?? [];
+    line.moves = moves.get(key) ?? [];
     Object.assign(line, assess(line));
   }
   return lines;
@@ -96,8 +97,8 @@ export async function loadLines(context, count, places = sql`true`) {
 export const lineName = (line) => `${line.productName} (${line.productCode}) on ${line.shelfCode}`;
 
 const figuresOf = (line, decimals) => ({
-  systemQty: qtyText(line.systemQty),
-  bookQty: qtyText(bookQty(line)),
+  systemQty: line.systemQty,
+  bookQty: bookQty(line),
   expectedQty: line.expectedQty,
   difference: line.difference,
   unitCost: line.unitCost && qtyText(line.unitCost),

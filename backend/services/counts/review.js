@@ -36,7 +36,7 @@ export async function valueLines(context, count, lines) {
   const costs = await costsOf(context, count, lines.filter(isDifferent));
   const differences = indexBy(valueDifferences(lines, costs, context.company.currencyDecimals), placeKey);
   return lines.map((line) => {
-    const valued = differences.get(placeKey(line)) ?? line;
+    const valued = isDifferent(line) ? differences.get(placeKey(line)) : line;
     return Object.assign(valued, { blocker: blockerOf(valued) });
   });
 }
