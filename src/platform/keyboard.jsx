@@ -49,3 +49,6 @@ export function FieldScrollView({ roomBelow = HINT_ROOM, ...props }) {
     </ScrollIntoView>
   );
 }
+
+/** The props of a button that stands in for a key which the number pad lacks. */
+export const likeAKey = (onPress) => ({ onPress });

@@ -10,15 +10,13 @@ import { Button } from '../../../components/Button';
 import { Row } from '../../../components/Layout';
 import { Screen } from '../../../components/Screen';
 import { useFormat, useRole } from '../../../hooks/useCompany';
+import { likeAKey } from '../../../platform/keyboard';
 import { CountingNotices } from './CountingNotices';
 import { CountingSheets } from './CountingSheets';
 import { NearbyLines } from './NearbyLines';
 import { progressText } from './Progress';
 import { TopLine } from './TopLine';
 import { useCounterState } from './useCount';
-
-// In a browser a button takes the focus, which would close the number pad at every line.
-const keepFocus = (event) => event.preventDefault();
 
 function Overall({ counter }) {
   useCounterState(counter);
@@ -50,11 +48,11 @@ export function CountingScreen({ count, counter, staleSince }) {
 
   const review = () => counter.settle() && navigation.push('stock-counts/review', { id: count.id });
   const footer = (
-    <Row onMouseDown={keepFocus}>
+    <Row>
       {showsFigures && (
         <Button label="Review" kind={hasLine ? 'tinted' : 'main'} grow={!hasLine} onPress={review} />
       )}
-      {hasLine && <Button label="Next" kind="main" grow onPress={counter.next} />}
+      {hasLine && <Button label="Next" kind="main" grow {...likeAKey(counter.next)} />}
     </Row>
   );
   const actions = [
