@@ -48,6 +48,7 @@ export class LineList {
 
   received = (key) => this.#received.get(key);
 
+  /** Gives their keys. */
   receive(lines) {
     const keys = lines.map(placeKey);
     lines.forEach((line, index) => {
@@ -55,6 +56,7 @@ export class LineList {
       this.#received.set(keys[index], known ? merged(known, line) : line);
     });
     this.#show(keys);
+    return keys;
   }
 
   /** `unsent` has, by key, the latest `{body, line}` that waits: an entry, and the line if it is off the list. */

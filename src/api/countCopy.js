@@ -14,6 +14,8 @@ import { onSent } from './sync';
 const ENTRY = 'count-entry';
 const LINES_PER_BLOCK = 500;
 
+const letRequestsLeave = () => new Promise((resolve) => setTimeout(resolve));
+
 class CountCopy {
   list = new LineList();
   /** The count without its lines, once they have all arrived. */
@@ -98,7 +100,7 @@ class CountCopy {
     const blocks = new Set();
     // Each page is taken in once the request for the next has left, so that phone and server work side by side.
     const takeSoon = async (packed) => {
-      await new Promise((resolve) => setTimeout(resolve));
+      await letRequestsLeave();
       this.#take(unpackLines(packed)).forEach((block) => blocks.add(block));
     };
     while (page)
@@ -113,8 +115,7 @@ class CountCopy {
 
   /** Gives the blocks that the lines are kept in. */
   #take(lines) {
-    this.list.receive(lines);
-    const keys = lines.map(placeKey);
+    const keys = this.list.receive(lines);
     for (const key of keys.filter((place) => !this.#blockOf.has(place))) {
       const block = Math.floor(this.#blockOf.size / LINES_PER_BLOCK);
       this.#blockOf.set(key, block);
@@ -150,7 +151,16 @@ export function countCopyQuery(id) {
   };
 }
 
-const receive = async (reply) => (await queryClient.ensureQueryData(countCopyQuery(reply.id))).receive(reply);
+const copyOf = (id) => queryClient.ensureQueryData(countCopyQuery(id));
+
+/** Its lines are on their way while its screen is drawn. That screen asks again, and says so if they do not come. */
+export async function openCount(input) {
+  const { id } = await api.post('/stock-counts', input, { params: { lines: false } });
+  (await copyOf(id)).refresh().catch(() => {});
+  await letRequestsLeave();
+}
+
+const receive = async (reply) => (await copyOf(reply.id)).receive(reply);
 
 // Whichever screen is open: otherwise a line sent on the way past the office would look uncounted back in the aisle.
 onSent(ENTRY, receive);

@@ -1,5 +1,7 @@
 // What the phone can say in the server's place, from the replies and master lists that it has kept.
 import { hashKey } from '@tanstack/react-query';
+import { indexBy } from '../../domain/collections';
+import { REFERENCES } from '../../domain/references';
 import { listFrom } from '../../domain/savedLists';
 import { currentScope } from '../stores/session';
 import { cachedKeys, readCache, writeCache } from './cache';
@@ -58,3 +60,29 @@ export async function savedList(scope, path, filters) {
   const [master, ...copies] = await Promise.all([savedMasterList(scope, path.slice(1)), ...keys.map(copyAt)]);
   return listFrom(copies.flat().concat(master ? { ...master, filters: {}, isWhole: true } : []), filters);
 }
+
+const aheadKey = (...read) => ['ahead', ...read];
+
+/** Brings one saved list of each kind into memory, so that its screen opens with its rows. */
+export async function readListsAhead() {
+  const scope = currentScope();
+  const reads = (await cachedKeys(hashKey([scope]).slice(0, -1))).sort().map((key) => JSON.parse(key));
+  const lists = reads.filter(
+    ([, , params, shape]) =>
+      shape === 'pages' && !Object.keys(params).some((name) => REFERENCES.has(name) || name === 'status'),
+  );
+  for (const [, path, { limit, ...filters }] of indexBy(lists, (read) => read[1]).values()) {
+    if (scope !== currentScope()) return;
+    await queryClient.prefetchQuery({
+      queryKey: aheadKey(scope, path, filters),
+      queryFn: () => savedList(scope, path, filters),
+      gcTime: Infinity,
+      structuralSharing: false,
+    });
+  }
+}
+
+export const listReadAhead = (scope, path, filters) =>
+  queryClient.getQueryData(aheadKey(scope, path, filters)) ?? undefined;
+
+export const dropReadAhead = (scope, path) => queryClient.removeQueries({ queryKey: aheadKey(scope, path) });

@@ -8,10 +8,12 @@ import { scopeOf, useSession } from '../stores/session';
 import { publicApi } from './http';
 import { refreshMasterLists } from './masterLists';
 import { queryClient, refreshReads } from './queries';
+import { readListsAhead } from './saved';
 import { sendOutbox } from './sync';
 import { renewOnce, storedRefreshToken } from './tokens';
 
 const PROBE_MS = 4000;
+const AFTER_HOME_MS = 300;
 const MASTER_LISTS_MS = 3 * 60_000;
 
 // Only our own server matters, so NetInfo need not ask a third party whether the internet is there.
@@ -53,7 +55,7 @@ export function startUp() {
       refreshMasterLists();
     }),
   ];
-  restoreSession();
+  restoreSession().then(() => timers.push(setTimeout(readListsAhead, AFTER_HOME_MS)));
   keepAppFiles();
   return () => stops.forEach((stop) => stop());
 }

@@ -1,16 +1,43 @@
-import { StyleSheet } from 'react-native';
-import { Button as PaperButton } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, TouchableRipple } from 'react-native-paper';
+import { likeAKey } from '../platform/keyboard';
 import { useOnline } from '../stores/connection';
 import { useColors } from '../theme/styles';
 import { MOST_TEXT_SCALE, RADIUS, SPACE, TARGET } from '../theme/tokens';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
+import { Text } from './Text';
 
-const MODES = { main: 'contained', tinted: 'contained-tonal', plain: 'text' };
+const ICON_SIZE = 18;
 
-/** `kind` is main (one to a screen), tinted or plain. */
+function Face({ label, icon, busy, tone }) {
+  const color = useColors()[tone];
+  return (
+    <View style={styles.face}>
+      {busy ? (
+        <ActivityIndicator size={ICON_SIZE} color={color} />
+      ) : (
+        icon && <Icon name={icon} size={ICON_SIZE} tone={tone} />
+      )}
+      <Text
+        bold
+        tone={tone}
+        numberOfLines={1}
+        selectable={false}
+        maxFontSizeMultiplier={MOST_TEXT_SCALE.oneLine}
+        style={styles.label}
+      >
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+/** `kind` is main (one to a screen), tinted or plain. Paper's whole Button is too slow to draw on every card of a list. */
 export function Button({
   label,
+  accessibilityLabel = label,
+  icon,
   kind = 'tinted',
   tone = 'action',
   busy,
@@ -18,26 +45,27 @@ export function Button({
   grow,
   onPress,
   style,
-  ...props
 }) {
   const colors = useColors();
+  const isOff = Boolean(disabled || busy);
+  const fill = isOff ? colors.line : colors[kind === 'main' ? tone : `${tone}Tint`];
   return (
-    <PaperButton
-      accessibilityLabel={label}
-      {...props}
-      maxFontSizeMultiplier={MOST_TEXT_SCALE.oneLine}
-      mode={MODES[kind]}
-      buttonColor={{ main: colors[tone], tinted: colors[`${tone}Tint`] }[kind]}
-      textColor={kind === 'main' ? colors.onAction : colors[tone]}
-      loading={busy}
-      disabled={disabled || busy}
+    <TouchableRipple
+      borderless
+      accessibilityRole="button"
+      accessibilityLabel={accessibilityLabel}
+      disabled={isOff}
       onPress={() => onPress()}
-      style={[styles.button, grow && styles.grow, style]}
-      contentStyle={styles.content}
-      labelStyle={[styles.label, !props.icon && !busy && styles.bareLabel]}
+      rippleColor={kind === 'main' ? colors.onGradientTint : undefined}
+      style={[styles.button, kind !== 'plain' && { backgroundColor: fill }, grow && styles.grow, style]}
     >
-      {label}
-    </PaperButton>
+      <Face
+        label={label}
+        icon={icon}
+        busy={busy}
+        tone={isOff ? 'muted' : kind === 'main' ? 'onAction' : tone}
+      />
+    </TouchableRipple>
   );
 }
 
@@ -50,23 +78,36 @@ export function OnlineButton({ offlineLabel = 'Connect to post', ...props }) {
   );
 }
 
+/** A main button that is pressed as often as a key, so it leaves the keyboard open and has no ripple to draw. */
+export const KeyButton = ({ label, onPress }) => (
+  <Tappable
+    accessibilityLabel={label}
+    {...likeAKey(onPress)}
+    style={[styles.button, styles.grow, { backgroundColor: useColors().action }]}
+  >
+    <Face label={label} tone="onAction" />
+  </Tappable>
+);
+
 export const IconButton = ({ icon, label, tone = 'action', onPress }) => (
   <Tappable accessibilityLabel={label} onPress={onPress} style={styles.iconButton}>
     <Icon name={icon} size={24} tone={tone} />
   </Tappable>
 );
 
+const CENTERED = { alignItems: 'center', justifyContent: 'center' };
+
 const styles = StyleSheet.create({
   button: { borderRadius: RADIUS.field },
   grow: { flexGrow: 1 },
-  content: { minHeight: TARGET + SPACE.xs },
-  label: { fontSize: 16, lineHeight: 22 },
-  bareLabel: { marginHorizontal: SPACE.m },
-  iconButton: {
-    width: TARGET,
-    height: TARGET,
-    borderRadius: RADIUS.round,
-    alignItems: 'center',
-    justifyContent: 'center',
+  face: {
+    ...CENTERED,
+    flexDirection: 'row',
+    gap: SPACE.s,
+    minWidth: TARGET + SPACE.xl,
+    minHeight: TARGET + SPACE.xs,
+    paddingHorizontal: SPACE.m,
   },
+  label: { flexShrink: 1 },
+  iconButton: { ...CENTERED, width: TARGET, height: TARGET, borderRadius: RADIUS.round },
 });

@@ -1,5 +1,5 @@
 import { Picker } from '@react-native-picker/picker';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useColors } from '../theme/styles';
 import { Button } from './Button';
@@ -14,6 +14,8 @@ const UNSEEN = [StyleSheet.absoluteFill, { opacity: 0.001, width: '100%', height
 export function Select({ label, value, onChange, options, blank, error }) {
   const colors = useColors();
   const [open, setOpen] = useState(false);
+  // What cannot be seen need not hold up the screen's first frame.
+  const isPastFirstFrame = useDeferredValue(true, false);
   const chosen = options.find((option) => option.value === value);
   const items = blank || !chosen ? [{ value: '', label: blank ?? 'Choose' }, ...options] : options;
   const box = { text: chosen?.label ?? blank, icon: 'chevron-down', error };
@@ -35,7 +37,7 @@ export function Select({ label, value, onChange, options, blank, error }) {
     return (
       <View>
         <ChoiceBox {...box} aria-hidden />
-        {picker(UNSEEN)}
+        {isPastFirstFrame && picker(UNSEEN)}
       </View>
     );
   }

@@ -4,7 +4,15 @@ import { useEffect, useMemo, useState } from 'react';
 import { nearWords, withWords } from '../../domain/savedLists';
 import { dropCache, writeCache } from '../api/cache';
 import { api } from '../api/client';
-import { cacheKeyOf, readKey, rowsOf, savedList, savedReply } from '../api/saved';
+import {
+  cacheKeyOf,
+  dropReadAhead,
+  listReadAhead,
+  readKey,
+  rowsOf,
+  savedList,
+  savedReply,
+} from '../api/saved';
 import { useOnline } from '../stores/connection';
 import { scopeOf, useSession } from '../stores/session';
 import { useHasLasted } from './useHasLasted';
@@ -50,7 +58,7 @@ function stateOf(live, saved, isUnanswered, shown) {
     /** When the data was read, if the server has failed to confirm it since. */
     staleSince: data !== undefined && isUnanswered ? shown.savedAt : null,
     /** The server has answered since the screen opened, or there is no use in waiting for it. */
-    isSettled: live.isFetchedAfterMount || (isUnanswered && data !== undefined),
+    isSettled: live.isFetchedAfterMount || (isUnanswered && data !== undefined && !saved.isPlaceholderData),
     isFetching: live.isFetching,
     refetch: live.refetch,
   };
@@ -123,8 +131,11 @@ export function usePages(path, params = {}, options) {
     ...FROM_THE_PHONE,
     queryKey: ['saved', scope, path, filters],
     queryFn: () => savedList(scope, path, filters),
+    placeholderData: () => (asked.enabled ? listReadAhead(scope, path, filters) : undefined),
     enabled: asked.enabled && asked.cached && needsCopy,
   });
+  // What was read ahead serves once, since the reply to this read will outdate it.
+  useEffect(() => () => dropReadAhead(scope, path), [scope, path]);
 
   const fromServer = useLivePages(live);
   const isUsable = needsCopy && !(saved.isFetching && fromServer);

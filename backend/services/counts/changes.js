@@ -7,7 +7,7 @@ import { withNames } from '../records/names.js';
 import { presentCount } from './counts.js';
 import { loadLines } from './lines.js';
 
-const LINES_PER_PAGE = 2500;
+const LINES_PER_PAGE = 5000;
 
 function placesSince(company, count, since) {
   const lines = sql`select product_id, shelf_id from count_lines where company_id = ${companyKey(company)} and count_id = ${count.id}`;

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { stockCount } from '../../../../domain/counts/stockCount';
 import { ENTITIES, REFERENCES } from '../../../../domain/references';
-import { api } from '../../../api/client';
+import { openCount } from '../../../api/countCopy';
 import { newId } from '../../../api/ids';
 import { Button, OnlineButton } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -74,7 +74,7 @@ export function CountFormScreen({ navigation }) {
   useEffect(() => setValue('shelfIds', []), [warehouseId, setValue]);
 
   const start = form.submit(async (input) => {
-    await api.post('/stock-counts', { ...input, id }, { params: { lines: false } });
+    await openCount({ ...input, id });
     navigation.replace('stock-counts/view', { id });
   });
   const footer = (

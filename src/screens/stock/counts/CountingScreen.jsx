@@ -6,11 +6,10 @@ import { useStore } from 'zustand';
 import { seesFigures } from '../../../../domain/counts/stockCount';
 import { dotted } from '../../../../domain/words';
 import { BarcodeScanner } from '../../../components/BarcodeScanner';
-import { Button } from '../../../components/Button';
+import { Button, KeyButton } from '../../../components/Button';
 import { Row } from '../../../components/Layout';
 import { Screen } from '../../../components/Screen';
 import { useFormat, useRole } from '../../../hooks/useCompany';
-import { likeAKey } from '../../../platform/keyboard';
 import { CountingNotices } from './CountingNotices';
 import { CountingSheets } from './CountingSheets';
 import { NearbyLines } from './NearbyLines';
@@ -52,7 +51,7 @@ export function CountingScreen({ count, counter, staleSince }) {
       {showsFigures && (
         <Button label="Review" kind={hasLine ? 'tinted' : 'main'} grow={!hasLine} onPress={review} />
       )}
-      {hasLine && <Button label="Next" kind="main" grow {...likeAKey(counter.next)} />}
+      {hasLine && <KeyButton label="Next" onPress={counter.next} />}
     </Row>
   );
   const actions = [
