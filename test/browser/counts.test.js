@@ -180,3 +180,26 @@ test('figures typed from paper take the paper’s time, and a line can be sent b
   await phone.tap('Clear this line');
   await phone.sees('Uncounted 1');
 });
+
+test('Next goes on by one line for a tap, a click or a key, and by none for a thumb that slides off it', async () => {
+  const { company, screen } = await countOfItems(server, 6);
+  const phone = await open({ as: company, screen });
+  const hasFocus = () => phone.field('Counted').evaluate((field) => field === document.activeElement);
+  await isAt(phone, 'Item 1');
+
+  const { x, y } = await phone.button('Next').boundingBox();
+  const touchscreen = await phone.page.context().newCDPSession(phone.page);
+  const touch = (type, ...touchPoints) => touchscreen.send('Input.dispatchTouchEvent', { type, touchPoints });
+  await touch('touchStart', { x: x + 40, y: y + 3 });
+  await touch('touchMove', { x: x + 40, y: y - 60 });
+  await touch('touchEnd');
+
+  await phone.tap('Next');
+  await isAt(phone, 'Item 2');
+  assert.ok(await hasFocus());
+  await phone.button('Next').click();
+  await isAt(phone, 'Item 3');
+  assert.ok(await hasFocus());
+  await phone.button('Next').press('Enter');
+  await isAt(phone, 'Item 4');
+});

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { startBrowser } from '../support/browser.js';
+import { companyWithProduct } from '../support/company.js';
 import { startNetwork } from '../support/network.js';
 import { changeOrder, FlourBuyer } from '../support/offlineCompany.js';
 import { startServer } from '../support/server.js';
@@ -125,4 +126,21 @@ test('a slow server shows progress, then times out after 20 seconds with nothing
   network.mend();
   await phone.tap('Save');
   await phone.sees('Farm', 'Mill');
+});
+
+test('a list that was read ahead at the start gives way to what the server has said since', async () => {
+  const [company, product] = await companyWithProduct(server);
+  await company.opening(product, 5, 1);
+  const phone = await open({ as: company, screen: 'stock-balances' });
+  await phone.sees('5 pc');
+  await readyForNoSignal(phone);
+  await company.deliver(product, 2);
+
+  for (const offline of [false, true]) {
+    await phone.setOffline(offline);
+    await phone.visit('home');
+    await phone.menu('Stock', 'Stock by warehouse');
+    await phone.sees('3 pc');
+    await phone.seesNo('5 pc');
+  }
 });

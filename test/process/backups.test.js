@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 import { sql } from 'kysely';
 import { openDatabase } from '../../backend/db/database.js';
+import { ROOT } from '../../scripts/lib/run.js';
 import { runCommand, scratchFolder, spawnServer } from '../support/process.js';
 import { Rush } from '../support/rush.js';
 
@@ -63,9 +64,7 @@ test('the server backs up once a day by itself, and keeps the last seven', async
 });
 
 test('an older database is backed up before it is migrated, and a newer one is refused', async () => {
-  await atRest(sql`
-    drop table low_stock_counts; drop function forget_low_stock cascade;
-    delete from kysely_migration where name like '%low-stock'`);
+  await runCommand(settings, 'restore', join(ROOT, 'test/fixtures/database-0.1.0.tar.gz'), '--replace');
   await (await spawnServer(settings)).stop();
   assert.equal(backupsNamed('before-upgrade').length, 1);
 

@@ -2,8 +2,10 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { unpackLines } from '../../../domain/counts/packedLines.js';
+import { placeKey } from '../../../domain/counts/stockCount.js';
 import { Company } from '../../support/company.js';
 import { Count, countOf, stopClock } from '../../support/count.js';
+import { countOfItems } from '../../support/counting.js';
 import { startServer } from '../../support/server.js';
 
 const server = await startServer();
@@ -196,4 +198,24 @@ test('a slip that took long to arrive does not stand over its correction', async
   later(10);
   await count.enter(product, 80, { countedAt: slippedAt, sentAt: slippedAt });
   assert.equal((await count.enter(product, 8, { countedAt: correctedAt, sentAt: later() })).countedQty, '8');
+});
+
+test('a long count reaches a phone in pages, each line once, and so do as many changes', async () => {
+  const { company, count } = await countOfItems(server, 5100);
+  async function download(since = '') {
+    const first = await count.read(`/changes?since=${since}`);
+    const second = await count.read(`/changes?since=${since}&cursor=${first.nextCursor}`);
+    assert.equal(second.nextCursor, null);
+    const lines = [first, second].flatMap((page) => unpackLines(page.packedLines));
+    assert.deepEqual(lines.map(placeKey).sort(), count.lines.map(placeKey).sort());
+    return {
+      since: first.since,
+      states: new Set(lines.map((line) => `${line.countedQty} by ${line.countedByEmail}`)),
+    };
+  }
+  const { since } = await download();
+  await company.post(`${count.path}/entries`, {
+    entries: count.lines.map(({ productId, shelfId }) => ({ productId, shelfId, qty: 0 })),
+  });
+  assert.deepEqual([...(await download(since)).states], [`0 by ${company.email}`]);
 });

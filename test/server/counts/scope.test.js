@@ -96,3 +96,14 @@ test('other roles and other companies cannot reach a count', async () => {
     await person.refused(status, `POST ${count.path}/entries`, body);
   }
 });
+
+test('a count is a use of the products that it froze or found', async () => {
+  const { company, product, count } = await countOf(server, 1);
+  const [found, other] = [await company.product('B'), await company.product('C')];
+  await count.enter(found, 0);
+  const inUse = async ({ id }) => (await company.refused(409, `DELETE /products/${id}`)).message;
+  assert.match(await inUse(product), /Used in 2 documents/);
+  assert.match(await inUse(found), /Used in 1 document/);
+  const countsOf = async ({ id }) => (await company.all(`/stock-counts?productId=${id}`)).length;
+  assert.deepEqual(await Promise.all([product, found, other].map(countsOf)), [1, 1, 0]);
+});

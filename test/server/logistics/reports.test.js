@@ -78,3 +78,49 @@ test('the canvassing report shows the takings beside the cost that settling post
   assert.equal((await report(`from=${company.day(-2)}&to=${company.day(-1)}`)).totals.takings, '3.54');
   assert.equal((await report(`vehicleId=${truck.id}`)).totals.takings, '5.00');
 });
+
+test('a shipment keeps the weight that it left with, and a planned one is weighed afresh', async () => {
+  const { company, product, van, truck } = await companyWithFleet();
+  const ship = async ({ id: vehicleId }, ...actions) =>
+    company.make(
+      'shipments',
+      { vehicleId, deliveryNoteIds: [(await company.deliver(product, 2)).id] },
+      ...actions,
+    );
+  const gone = await ship(truck, 'depart');
+  await ship(van);
+  await company.put(`/products/${product.id}`, { weightKg: 4 });
+  await company.post(`/shipments/${gone.id}/arrive`);
+  for (const path of ['/shipments', '/reports/shipments'])
+    assert.deepEqual(
+      (await company.all(path, 1)).map((row) => row.weightKg),
+      ['8', '5'],
+      path,
+    );
+});
+
+test('the canvassing report pages by product, with the whole period’s totals on every page', async () => {
+  const { company, product, van } = await companyWithFleet();
+  const products = [await company.product('B-10'), await company.product('B-2')];
+  for (const other of products) await company.opening(other, 1, 1);
+  const lines = [...products, product].map(({ id }) => ({
+    productId: id,
+    loadedQty: 1,
+    price: 3,
+    soldQty: 1,
+    returnedQty: 0,
+  }));
+  const load = await company.posted('canvas-loads', lines, { vehicleId: van.id });
+  await company.post(`/canvas-loads/${load.id}/settle`, { lines });
+
+  const first = await company.get('/reports/canvassing?limit=2');
+  const second = await company.get(`/reports/canvassing?limit=2&cursor=${first.nextCursor}`);
+  assert.deepEqual(
+    [first, second].map(({ rows, totals }) => [rows.map((row) => row.productCode), totals.takings]),
+    [
+      [['A', 'B-2'], '9.00'],
+      [['B-10'], '9.00'],
+    ],
+  );
+  assert.equal(second.nextCursor, null);
+});

@@ -210,8 +210,29 @@ test('rows that lie thousands of products apart are each found once', async () =
     (_none, n) => `P${n},P${n},pc,${chosen.includes(`P${n}`) ? 1 : ''}`,
   );
   await company.post('/imports/products', Buffer.from(['code,name,unit,reorder level', ...lines].join('\n')));
-  for (const limit of [1, 3, 100])
-    assert.deepEqual(pick(await company.all('/reports/low-stock', limit), 'productCode').flat(), chosen);
+  const products = await company.all('/products');
+  const stock = (code, qty, daysAgo) =>
+    company.adjust([{ product: products[code.slice(1)], qty, unitCost: qty > 0 ? 0 : null }], {
+      date: company.day(-daysAgo),
+    });
+  for (const code of [...chosen, 'P5100', 'P5101']) await stock(code, 1, 5);
+  await stock('P5100', -1, 4);
+  await stock('P5101', -1, 3);
+  await stock('P5102', 1, 1);
+  await stock('P5199', -1, 1);
+
+  const expected = {
+    'low-stock': chosen,
+    [`inventory-value?asOf=${company.day(-2)}`]: chosen,
+    [`stock-movement?from=${company.day(-3)}&to=${company.day(-2)}`]: [...chosen, 'P5101'].sort(),
+  };
+  for (const [report, codes] of Object.entries(expected))
+    for (const limit of [1, 3, 100])
+      assert.deepEqual(
+        pick(await company.all(`/reports/${report}`, limit), 'productCode').flat(),
+        codes,
+        report,
+      );
 });
 
 test('a report refuses bad filters and other roles, and never shows another company’s stock', async () => {
