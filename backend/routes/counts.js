@@ -72,7 +72,7 @@ export const countRoutes = [
   }),
   route('get', '/:id', { summary: 'Read one stock count', query: WITH_LINES, handle: reading(presentCount) }),
   route('get', '/:id/changes', {
-    summary: 'The lines that changed since an earlier reply, with barcodes and units',
+    summary: 'The lines that changed since an earlier reply, packed, with barcodes and units',
     query: queryOf({
       since: z.string().regex(/^\d{1,15}\.\d{1,15}$/, 'Use the “since” of an earlier reply'),
       cursor: text(),
