@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { Fragment, memo, useEffect, useState } from 'react';
+import { Fragment, memo, useDeferredValue, useEffect, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { signOut } from '../api/account';
@@ -13,6 +13,7 @@ import { ACCOUNT } from '../screens/account';
 import { scopeOf, useSession } from '../stores/session';
 import { useColors } from '../theme/styles';
 import { SPACE } from '../theme/tokens';
+import { openFromMenu, screenIn } from './root';
 import { HOME, menuOf } from './screens';
 
 /** A new role changes the menu and may close the open screen, so the person is told. */
@@ -38,8 +39,8 @@ const Head = memo(function Head() {
   );
 });
 
-const ScreenRow = memo(({ screen: { name, menu }, onOpen, ...props }) => (
-  <MenuRow {...menu} {...props} onPress={() => onOpen(name)} />
+const ScreenRow = memo(({ screen: { name, menu }, ...props }) => (
+  <MenuRow {...menu} {...props} onPress={() => openFromMenu(name)} />
 ));
 
 const GroupRow = memo(({ isOpen, onUnfold, ...props }) => (
@@ -62,8 +63,7 @@ const SignOutRow = memo(function SignOutRow() {
   );
 });
 
-/** The drawer: Home, the role's groups with one open at a time, and the person's own account. */
-export const Menu = memo(function Menu({ current, onOpen }) {
+const Contents = memo(function Contents({ current }) {
   const groups = menuOf(useRole());
   useEffect(() => useSession.subscribe(announceNewRole), []);
   const isCurrent = ({ name }) => `${current}/`.startsWith(`${name}/`);
@@ -72,7 +72,7 @@ export const Menu = memo(function Menu({ current, onOpen }) {
   const [openTitle = usualGroup?.title, setOpenTitle] = useState();
 
   const rowOf = (screen, props) => (
-    <ScreenRow key={screen.name} screen={screen} {...props} selected={isCurrent(screen)} onOpen={onOpen} />
+    <ScreenRow key={screen.name} screen={screen} {...props} selected={isCurrent(screen)} />
   );
 
   function groupOf({ title, icon, screens }) {
@@ -100,3 +100,9 @@ export const Menu = memo(function Menu({ current, onOpen }) {
     </Stack>
   );
 });
+
+/**
+ * The drawer: Home, the role's groups with one open at a time, and the person's own account. A new screen is drawn
+ * first, and then the menu's mark on it.
+ */
+export const Menu = ({ state }) => <Contents current={useDeferredValue(screenIn(state.routes[0]))} />;

@@ -1,14 +1,7 @@
 import { createDrawerNavigator } from '@react-navigation/drawer';
-import {
-  createNavigationContainerRef,
-  DefaultTheme,
-  DrawerActions,
-  getFocusedRouteNameFromRoute,
-  NavigationContainer,
-  StackActions,
-} from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTheme } from 'react-native-paper';
 import { InMenu } from '../components/Header';
 import { useRole } from '../hooks/useCompany';
@@ -17,6 +10,7 @@ import { CreateCompanyScreen } from '../screens/account/CreateCompanyScreen';
 import { SignInScreen } from '../screens/account/SignInScreen';
 import { scopeOf, useSession } from '../stores/session';
 import { Menu } from './Menu';
+import { root, screenIn } from './root';
 import { ScreenBoundary } from './ScreenBoundary';
 import { allowedTo, HOME, SCREENS } from './screens';
 
@@ -54,22 +48,6 @@ const Screens = () => (
   </Stack.Navigator>
 );
 
-const root = createNavigationContainerRef();
-
-/** Whatever the menu opens lies directly on Home, so Back leads there. */
-function openFromMenu(name) {
-  root.dispatch(StackActions.popTo(HOME.name));
-  if (name !== HOME.name) root.dispatch(StackActions.push(name));
-  root.dispatch(DrawerActions.closeDrawer());
-}
-
-const screenIn = (route) => getFocusedRouteNameFromRoute(route) ?? HOME.name;
-
-// The screen is drawn first, and then the menu's mark on it.
-const DrawerContent = ({ state }) => (
-  <Menu current={useDeferredValue(screenIn(state.routes[0]))} onOpen={openFromMenu} />
-);
-
 function CompanyNavigator(container) {
   const { dark, colors } = useTheme();
   const theme = { ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, ...colors, border: colors.line } };
@@ -83,7 +61,7 @@ function CompanyNavigator(container) {
   });
   return (
     <NavigationContainer {...container} ref={root} theme={theme} linking={LINKING} documentTitle={TAB_TITLE}>
-      <Drawer.Navigator screenOptions={options} drawerContent={(props) => <DrawerContent {...props} />}>
+      <Drawer.Navigator screenOptions={options} drawerContent={({ state }) => <Menu state={state} />}>
         <Drawer.Screen name="app" component={Screens} />
       </Drawer.Navigator>
     </NavigationContainer>

@@ -46,6 +46,10 @@ export class Phone {
   /** Walks the drawer, such as `menu('Stock', 'Adjustments')`. */
   async menu(...titles) {
     await this.tap('Menu');
+    await this.tapInMenu(...titles);
+  }
+
+  async tapInMenu(...titles) {
     for (const name of titles) {
       const row = this.page.getByRole('navigation').getByRole('button', { name, exact: true });
       if ((await row.getAttribute('aria-expanded')) !== 'true') await row.tap();
