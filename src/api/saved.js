@@ -63,14 +63,14 @@ export async function savedList(scope, path, filters) {
 
 const aheadKey = (...read) => ['ahead', ...read];
 
+const isNarrowed = (path, params) =>
+  /[\da-f-]{36}/.test(path) || Object.keys(params).some((name) => REFERENCES.has(name) || name === 'status');
+
 /** Brings one saved list of each kind into memory, so that its screen opens with its rows. */
 export async function readListsAhead() {
   const scope = currentScope();
   const reads = (await cachedKeys(hashKey([scope]).slice(0, -1))).sort().map((key) => JSON.parse(key));
-  const lists = reads.filter(
-    ([, , params, shape]) =>
-      shape === 'pages' && !Object.keys(params).some((name) => REFERENCES.has(name) || name === 'status'),
-  );
+  const lists = reads.filter(([, path, params, shape]) => shape === 'pages' && !isNarrowed(path, params));
   for (const [, path, { limit, ...filters }] of indexBy(lists, (read) => read[1]).values()) {
     if (scope !== currentScope()) return;
     await queryClient.prefetchQuery({

@@ -8,10 +8,9 @@ function scrollIntoView(element, { above, below }) {
 
 export const useScrollIntoView = () => scrollIntoView;
 
-// In a browser a button takes the focus, which would close the number pad, and it waits for a click after the touch.
+// A browser would wait for a click after the touch.
 export const likeAKey = (onPress) => ({
   onPress,
-  onMouseDown: (event) => event.preventDefault(),
   onTouchEnd(event) {
     if (!event.cancelable) return;
     event.preventDefault();

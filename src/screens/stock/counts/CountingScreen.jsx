@@ -17,6 +17,9 @@ import { progressText } from './Progress';
 import { TopLine } from './TopLine';
 import { useCounterState } from './useCount';
 
+// In a browser a button takes the focus, which would close the number pad.
+const keepFocus = (event) => event.preventDefault();
+
 function Overall({ counter }) {
   useCounterState(counter);
   const { unsentCount } = counter.copy;
@@ -47,7 +50,7 @@ export function CountingScreen({ count, counter, staleSince }) {
 
   const review = () => counter.settle() && navigation.push('stock-counts/review', { id: count.id });
   const footer = (
-    <Row>
+    <Row onMouseDown={keepFocus}>
       {showsFigures && (
         <Button label="Review" kind={hasLine ? 'tinted' : 'main'} grow={!hasLine} onPress={review} />
       )}
