@@ -4,8 +4,8 @@ import { groupBy } from '../../../domain/collections.js';
 import { refuseBadCells } from '../../../domain/imports/badCells.js';
 import { productsImport } from '../../../domain/imports/products.js';
 import { folded } from '../../../domain/search.js';
-import { isAnyOf } from '../../db/sql.js';
 import { categories, changedFixedField, fixedFieldMessage, products, units } from '../masters/catalog.js';
+import { usesOfEach } from '../records/links.js';
 import { fromCompany } from '../records/tables.js';
 import { findNamed, findOrCreate, saveAll } from './masters.js';
 
@@ -39,17 +39,8 @@ const changesSomething = ({ before, after }) =>
 
 async function fixedFieldProblems(context, changes) {
   const suspects = changes.filter(({ before, after }) => before && changedFixedField(after, before));
-  const uses = await fromCompany(context, 'recordLinks')
-    .select(['targetId', 'ownerEntity as entity', sql`count(*)`.as('count')])
-    .where(
-      isAnyOf(
-        'targetId',
-        suspects.map(({ id }) => id),
-      ),
-    )
-    .groupBy(['targetId', 'ownerEntity'])
-    .execute();
-  const usesById = groupBy(uses, ({ targetId }) => targetId);
+  const ids = suspects.map(({ id }) => id);
+  const usesById = groupBy(await usesOfEach(context, ids), ({ id }) => id);
   return suspects
     .filter(({ id }) => usesById.has(id))
     .map(({ row, id, before, after }) => {

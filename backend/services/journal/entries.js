@@ -23,10 +23,20 @@ const accountWithCode = (context, code) =>
 const touchesAccount = (context, code) =>
   sql`exists (select from ${OWN_LINES} and l.account_id = ${accountWithCode(context, code)} offset 0)`;
 
-function matchesSearch(context, q) {
-  const numbered = fromCompany(context, 'documents').select('id').where(numberHas(q));
-  return sql`(${contains(sql`memo`, q)} or ${isAmong('sourceId', numbered)})`;
+// No other word is worth a pass over the documents.
+const PART_OF_A_NUMBER = /^[a-z]{0,3}[-\d]*$/i;
+
+function hasWord(context, word) {
+  const inMemo = contains(sql`memo`, word);
+  const numbered = fromCompany(context, 'documents').select('id').where(numberHas(word));
+  return PART_OF_A_NUMBER.test(word) ? sql`(${inMemo} or ${isAmong('sourceId', numbered)})` : inMemo;
 }
+
+const matchesSearch = (context, q) =>
+  sql.join(
+    q.split(/\s+/).map((word) => hasWord(context, word)),
+    sql` and `,
+  );
 
 const matchingEntries = (context, query) =>
   filtered(fromCompany(context, 'journalEntries as e'), [

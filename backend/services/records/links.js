@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { ENTITIES, referencesIn } from '../../../domain/references.js';
 import { counted, listed } from '../../../domain/words.js';
-import { companyKey, rowsOf, tableOf } from '../../db/sql.js';
+import { companyKey, isAnyOf, rowsOf, tableOf } from '../../db/sql.js';
 
 const targetsOf = (record) =>
   new Set(referencesIn(record).flatMap(({ entity, ids }) => (entity === 'users' ? [] : ids)));
@@ -39,17 +39,23 @@ export async function relink({ db, company }, entity, changes) {
 export const countsProduct = (productId) => sql`exists (select from count_lines l
   where (l.company_id, l.count_id, l.product_id) = (documents.company_id, documents.id, ${productId}) offset 0)`;
 
-/** How many records of each entity point to a record. */
-export const usesOf = ({ db, company }, id) =>
+/** How many records of each entity point to each of some records, as `{id, entity, count}`. */
+export const usesOfEach = ({ db, company }, ids) =>
   rowsOf(
     db,
     sql`
-      select entity, count(*) from (
-        select entity, id from documents
-        where company_id = ${companyKey(company)} and entity = 'stock-counts' and ${countsProduct(id)}
-        union select owner_entity, owner_id from record_links where company_id = ${companyKey(company)} and target_id = ${id}
-      ) uses group by entity order by entity`,
+      select id, entity, count(*) from (
+        select target_id as id, owner_entity as entity, owner_id from record_links
+        where company_id = ${companyKey(company)} and ${isAnyOf('targetId', ids)}
+        union
+        select product_id, entity, d.id from documents d, lateral (
+          select product_id from count_lines l
+          where (l.company_id, l.count_id) = (d.company_id, d.id) and ${isAnyOf('productId', ids)} offset 0) counted
+        where company_id = ${companyKey(company)} and entity = 'stock-counts'
+      ) uses group by id, entity order by entity`,
   );
+
+export const usesOf = (context, id) => usesOfEach(context, [id]);
 
 /** "Used in 3 documents" or, where only other lists use it, "Used in 2 products". */
 export function usedInMessage(uses) {

@@ -59,6 +59,7 @@ test('moves and entries narrow by place, source, account and words, on every pag
     'accountCode=1300&sourceType=goods-receipts': (entry) => entry.sourceType === 'goods-receipts',
     'q=dn-': (entry) => entry.sourceNumber.startsWith('DN-'),
     'q=corner+shop': (entry) => entry.memo.includes('Corner shop'),
+    'q=shop+dn-': (entry) => entry.sourceNumber.startsWith('DN-'),
   });
   assert.deepEqual(await company.all('/journal-entries?accountCode=9999'), []);
 

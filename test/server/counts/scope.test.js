@@ -5,6 +5,7 @@ import { LIMITS } from '../../../domain/limits.js';
 import { Company } from '../../support/company.js';
 import { Count, countOf } from '../../support/count.js';
 import { startServer } from '../../support/server.js';
+import { csv } from '../../support/spreadsheets.js';
 
 const server = await startServer();
 
@@ -104,6 +105,14 @@ test('a count is a use of the products that it froze or found', async () => {
   const inUse = async ({ id }) => (await company.refused(409, `DELETE /products/${id}`)).message;
   assert.match(await inUse(product), /Used in 2 documents/);
   assert.match(await inUse(found), /Used in 1 document/);
+  const otherUnits = csv('code,name,unit', `${product.code},A,kg`, 'B,B,kg');
+  const { fields } = await company.refused(422, 'POST /imports/products', otherUnits);
+  assert.deepEqual(
+    Object.values(fields)
+      .join()
+      .match(/Used in \d/g),
+    ['Used in 2', 'Used in 1'],
+  );
   const countsOf = async ({ id }) => (await company.all(`/stock-counts?productId=${id}`)).length;
   assert.deepEqual(await Promise.all([product, found, other].map(countsOf)), [1, 1, 0]);
 });
