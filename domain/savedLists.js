@@ -1,27 +1,11 @@
 // Filters and searches records as the server would, for a phone that cannot ask it.
 import Fuse from 'fuse.js';
 import { stands } from './documents/lifecycle.js';
-import { hasWordsOf, searchable } from './search.js';
-
-const SEARCHED_FIELDS = (
-  'code plate name barcode number email supplierName customerName productName productCode shelfCode machineName ' +
-  'recipeName vehiclePlate driverLabel destination reason note memo'
-).split(' ');
+import { searchable, searchTextOf } from './search.js';
 
 // Fuse is too slow for thousands of records at each keystroke, so it gets those with most of the typed letter pairs.
 const NEAR_CANDIDATES = 40;
 const NEAR = { keys: [{ name: 'text', getFn: searchTextOf }], threshold: 0.34, ignoreLocation: true };
-
-/** It starts with what names the record. A record may carry it ready made, as `searchText`. */
-export function searchTextOf(record) {
-  return record.searchText ?? searchable(SEARCHED_FIELDS.map((field) => record[field] ?? '').join(' '));
-}
-
-/** The records that have every word of `q`, in their own order. */
-export function withWords(records, q) {
-  const hasWords = hasWordsOf(q);
-  return records.filter((record) => hasWords(searchTextOf(record)));
-}
 
 /** The records that `q` may be a mistyping of, the nearest first. */
 export function nearWords(records, q) {

@@ -12,3 +12,19 @@ export function hasWordsOf(q) {
   const words = searchable(q).split(' ');
   return (text) => words.every((word) => text.includes(word));
 }
+
+const SEARCHED_FIELDS = (
+  'code plate name barcode number email supplierName customerName productName productCode shelfCode machineName ' +
+  'recipeName vehiclePlate driverLabel destination reason note memo'
+).split(' ');
+
+/** It starts with what names the record. A record may carry it ready made, as `searchText`. */
+export function searchTextOf(record) {
+  return record.searchText ?? searchable(SEARCHED_FIELDS.map((field) => record[field] ?? '').join(' '));
+}
+
+/** The records that have every word of `q`, in their own order. */
+export function withWords(records, q) {
+  const hasWords = hasWordsOf(q);
+  return records.filter((record) => hasWords(searchTextOf(record)));
+}

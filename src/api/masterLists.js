@@ -1,7 +1,7 @@
 // Keeps every master list whole on the phone, seen or not, fetching only the parts that have changed.
 import { DAY, HOUR } from '../../domain/dates';
 import { MASTER_LISTS, partOf } from '../../domain/masters/lists';
-import { searchTextOf } from '../../domain/savedLists';
+import { searchTextOf } from '../../domain/search';
 import { naturalKey } from '../../domain/sorting';
 import { isOnline } from '../stores/connection';
 import { currentScope } from '../stores/session';

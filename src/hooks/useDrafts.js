@@ -1,7 +1,8 @@
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { indexBy } from '../../domain/collections';
-import { withFilters, withWords } from '../../domain/savedLists';
+import { withFilters } from '../../domain/savedLists';
+import { withWords } from '../../domain/search';
 import { useOutbox } from '../stores/outbox';
 import { useRead } from './useRead';
 

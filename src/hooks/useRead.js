@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { hashKey, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
-import { nearWords, withWords } from '../../domain/savedLists';
+import { nearWords } from '../../domain/savedLists';
+import { withWords } from '../../domain/search';
 import { dropCache, writeCache } from '../api/cache';
 import { api } from '../api/client';
 import {

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { withWords } from '../../domain/savedLists';
+import { withWords } from '../../domain/search';
 
 // A browser decides what was tapped a moment after the finger lifts.
 const LIFT_MS = 150;

@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { purchaseOrder } from '../../domain/documents/purchaseOrder.js';
 import { unsentDocument } from '../../domain/documents/unsent.js';
-import { listFrom, nearWords, withWords } from '../../domain/savedLists.js';
+import { listFrom, nearWords } from '../../domain/savedLists.js';
+import { withWords } from '../../domain/search.js';
 
 const order = (id, status) => ({ id, status });
 const copy = (savedAt, filters, records, more) => ({ savedAt, filters, records, isWhole: true, ...more });

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { searchTextOf } from '../../../domain/savedLists.js';
+import { searchTextOf } from '../../../domain/search.js';
 import { rowsOf, snakeCase, tableOf } from '../sql.js';
 
 const ID_FIELDS = 'supplierId warehouseId vehicleId machineId recipeId shipmentId invoiceId poId'.split(' ');

@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import { merged } from '../../../domain/collections.js';
 import { ENTITIES } from '../../../domain/references.js';
 import { notFound } from '../../../domain/refusal.js';
-import { searchTextOf } from '../../../domain/savedLists.js';
+import { searchTextOf } from '../../../domain/search.js';
 import { runPrepared } from '../../db/prepared.js';
 import { isAnyOf, rowsOf, tableOf } from '../../db/sql.js';
 import { fromCompany, onRecord } from '../records/tables.js';

@@ -1,8 +1,7 @@
 // Hermes cannot list time zones, so they come from a package.
 import zones from '@vvo/tzdb/raw-time-zones.json';
 import { useMemo, useState } from 'react';
-import { withWords } from '../../../domain/savedLists';
-import { searchable } from '../../../domain/search';
+import { searchable, withWords } from '../../../domain/search';
 import { dotted } from '../../../domain/words';
 import { ListRow } from '../list/ListRow';
 import { ListTools, NOTHING_FOUND } from '../list/ListTools';

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { findOnShelf } from '../../../../domain/counts/keying';
 import { LINE_FILTERS } from '../../../../domain/counts/lineList';
-import { searchTextOf, withWords } from '../../../../domain/savedLists';
+import { searchTextOf, withWords } from '../../../../domain/search';
 import { compareCodes } from '../../../../domain/sorting';
 import { Chips } from '../../../components/Chips';
 import { ListRow } from '../../../components/list/ListRow';
