@@ -46,19 +46,26 @@ export const sumByProductAndDay = (context, entity, query, { quantities, amounts
       ...amountsAsText(group, Object.keys(amounts), context.company.currencyDecimals),
       ...Object.fromEntries(Object.keys(quantities).map((key) => [key, qtyText(group[key])])),
     });
+    // A long file would otherwise go over every line again for each of its pages.
+    const isRestOfFile = query.format === 'csv' && query.cursor;
     const products = fromCompany({ ...context, db }, 'products as p')
-      .where(isAmong('p.id', sql`(select distinct product_id from ${lines})`))
-      .crossJoinLateral(sql`(select ${sums} from ${lines} where product_id = p.id)`.as('sums'))
+      .$if(!isRestOfFile, (all) =>
+        all.where(isAmong('p.id', sql`(select distinct product_id from ${lines})`)),
+      )
+      .crossJoinLateral(
+        sql`(select ${sums} from ${lines} where product_id = p.id having count(*) > 0)`.as('sums'),
+      )
       .select('p.id as productId')
       .selectAll('sums');
     const { items, nextCursor } = await pageOf(products, { keys: { sortKey: 'text' } }, query);
+    const page = { rows: items.map(shown), nextCursor, days: [], totals: {} };
+    if (isRestOfFile) return page;
     const days = await rowsOf(
       db,
       sql`select date, ${sums} from ${lines} where product_id is null group by rollup (date)`,
     );
     return {
-      rows: items.map(shown),
-      nextCursor,
+      ...page,
       days: days.filter(({ date }) => date),
       totals: shown(days.find(({ date }) => !date)),
     };

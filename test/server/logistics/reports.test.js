@@ -124,3 +124,24 @@ test('the canvassing report pages by product, with the whole period’s totals o
   );
   assert.equal(second.nextCursor, null);
 });
+
+test('the canvassing file has each product sold, and no other, past its first thousand rows', async () => {
+  const { company, van } = await companyWithFleet();
+  const codes = Array.from({ length: 1004 }, (_, index) => `P-${index}`);
+  await company.post(
+    '/imports/products',
+    Buffer.from(['code,name,unit', ...codes.map((code) => `${code},${code},pc`)].join('\n')),
+  );
+  const sold = (await company.all('/products')).filter(({ code }) => !['A', 'P-1002'].includes(code));
+  await company.adjust(sold.map((product) => ({ product, qty: 2, unitCost: 1 })));
+  const lines = sold.map(({ id }) => ({ productId: id, loadedQty: 2, price: 3, soldQty: 2, returnedQty: 0 }));
+  const load = await company.posted('canvas-loads', lines, { vehicleId: van.id });
+  await company.post(`/canvas-loads/${load.id}/settle`, { lines });
+
+  const [, ...rows] = (await company.get('/reports/canvassing?format=csv')).trim().split('\r\n');
+  assert.match(rows[0], /,2\.00,4\.00,6\.00,/);
+  assert.deepEqual(
+    rows,
+    sold.map(({ code }) => rows[0].replaceAll('P-0', code)),
+  );
+});
