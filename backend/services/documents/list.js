@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { LIMITS } from '../../../domain/limits.js';
 import { pageOf, writeCursor } from '../../db/paging.js';
 import { matchingDocuments } from './filters.js';
@@ -6,12 +7,21 @@ import { DOCUMENT_COLUMNS, documentOf, findDocumentRows, HEADER_COLUMNS, present
 const LINES_PER_PAGE = 2 * LIMITS.documentLines;
 const NEWEST_FIRST = { keys: { date: 'date', seq: 'bigint' }, descending: true };
 
-/** Ends the page early where its lines would make the reply too large. */
-async function withLines(context, { items, nextCursor }) {
-  let total = 0;
-  const fitting = items.filter(
-    ({ lineCount }, index) => (total += lineCount) <= LINES_PER_PAGE || index === 0,
+async function withoutLines(context, { otherLines = [] }, { items, nextCursor }) {
+  const trimmed = ['details', 'results'].map((part) =>
+    sql`${sql.ref(part)} - ${otherLines}::text[]`.as(part),
   );
+  return { items: await findDocumentRows(context, items, [...HEADER_COLUMNS, ...trimmed]), nextCursor };
+}
+
+const lengthOf = (list) => sql`coalesce(jsonb_array_length((details || results) -> ${sql.lit(list)}), 0)`;
+
+/** Ends the page early where its lines would make the reply too large. */
+async function withLines(context, { otherLines = [] }, { items, nextCursor }) {
+  const size = sql.join([sql`line_count`, ...otherLines.map(lengthOf)], sql` + `).as('size');
+  const sized = await findDocumentRows(context, items, ['id', 'date', 'seq', size]);
+  let total = 0;
+  const fitting = sized.filter((row, index) => (total += row.size) <= LINES_PER_PAGE || index === 0);
   const last = fitting.at(-1);
   return {
     items: await findDocumentRows(context, fitting, DOCUMENT_COLUMNS),
@@ -25,7 +35,10 @@ export async function listDocuments(context, type, query) {
     NEWEST_FIRST,
     query,
   );
-  const headers = { ...found, items: await findDocumentRows(context, found.items, HEADER_COLUMNS) };
-  const { items, nextCursor } = query.lines === false ? headers : await withLines(context, headers);
+  const { items, nextCursor } = await (query.lines === false ? withoutLines : withLines)(
+    context,
+    type,
+    found,
+  );
   return { items: await presentAll(context, type, items.map(documentOf)), nextCursor };
 }

@@ -15,10 +15,10 @@ export const STANDS = sql`(reversed_by_id is null and reversal_of_id is null)`;
 
 // The other columns are copies for the index, which would show in replies.
 export const HEADER_COLUMNS = (
-  'id seq entity number status date details results history lineCount reversalOfId reversedById version fingerprint ' +
+  'id seq entity number status date history lineCount reversalOfId reversedById version fingerprint ' +
   'createdBy createdAt postedBy postedAt'
 ).split(' ');
-export const DOCUMENT_COLUMNS = [...HEADER_COLUMNS, 'lines', 'lineResults'];
+export const DOCUMENT_COLUMNS = [...HEADER_COLUMNS, 'details', 'results', 'lines', 'lineResults'];
 
 const withResults = (lines, lineResults) =>
   lineResults ? lines.map((line, index) => merged(line, lineResults[index])) : lines;

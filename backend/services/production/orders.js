@@ -52,6 +52,7 @@ export const productionOrders = {
   filters: { recipeId: id, productId: id, warehouseId: id, machineId: id, ...FINISHED_FILTERS },
   conditions: finishedConditions('completedOn'),
   searchedBy: ['recipeId', 'machineId'],
+  otherLines: ['components', 'consumed'],
   prepare: (_context, order, { find }) => ({
     ...order,
     productId: find('recipes', order.recipeId).productId,

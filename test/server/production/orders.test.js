@@ -185,3 +185,19 @@ test('of two orders that race for the same flour, one completes', async () => {
   assert.deepEqual(replies.map(({ status }) => status).sort(), [200, 409]);
   await bakery.assertReconciled();
 });
+
+test('a list without lines leaves out the components of an order and of its reversal', async () => {
+  const bakery = await bakeryWithFlour(12);
+  await bakery.reverse(
+    'production-orders',
+    await bakery.complete(await bakery.started(20), { actualQty: 18 }),
+  );
+  const listed = async (query) =>
+    (await bakery.all(`/production-orders?${query}`)).map(({ cost, components, consumed }) => [
+      cost,
+      components?.length,
+      consumed?.length,
+    ]);
+  assert.deepEqual(await listed('lines=true'), Array(2).fill(['20.00', 1, 1]));
+  assert.deepEqual(await listed('lines=false'), Array(2).fill(['20.00', undefined, undefined]));
+});
