@@ -11,6 +11,7 @@ import { stands } from '../../domain/documents/lifecycle.js';
 import { ROOT } from '../../scripts/lib/run.js';
 import { scratchFolder } from '../support/process.js';
 import { startServer } from '../support/server.js';
+import { assertSpellsCoverStock } from '../support/spells.js';
 import { readEverything } from '../support/storedBooks.js';
 
 const FIXTURES = join(ROOT, 'test/fixtures');
@@ -79,6 +80,7 @@ for (const backup of readdirSync(FIXTURES).filter((name) => name.endsWith('.tar.
     const owner = await server.signIn(replies['/members'].find(({ role }) => role === 'owner').email);
     assert.deepEqual(narrowed(await readEverything(owner), replies), replies);
     await assertDerivedDataIsWhole(owner, replies);
+    await assertSpellsCoverStock(server.db);
 
     const [{ productId, warehouseId }] = replies['/stock-balances'];
     await owner.make('adjustments', { warehouseId, lines: [{ productId, qty: 1 }] }, 'post');

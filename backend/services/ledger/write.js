@@ -5,6 +5,7 @@ import { isZero } from '../../../domain/decimal.js';
 import { runPrepared } from '../../db/prepared.js';
 import { unsizedTableOf } from '../../db/sql.js';
 import { POOL_COLUMNS } from './load.js';
+import { spellsWrite } from './spells.js';
 
 const LAYER_COLUMNS = { ...POOL_COLUMNS, date: 'date', moveSeq: 'bigint' };
 
@@ -46,6 +47,7 @@ function stockWrites({ company, now }, { source, date, pools, moves }) {
       select ${company.id}, shelf.*
       from ${unsizedTableOf('shelf', changed(pools, 'shelves'), { ...POOL_COLUMNS, shelfId: 'uuid', qty: 'numeric' })}
       on conflict (company_id, product_id, warehouse_id, shelf_id) do update set qty = excluded.qty)`,
+    spellsWrite(company, { date, pools }),
     kept.length &&
       sql`kept_layers as (
         insert into stock_layers (company_id, product_id, warehouse_id, date, move_seq, qty)

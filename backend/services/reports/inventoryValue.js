@@ -23,8 +23,8 @@ export async function readInventoryValue(context, query) {
   if (!asOf) reading.stepSize = PRODUCTS_PER_STEP;
   const days = await valueByDay(context, reading, { warehouseId, to: asOf });
   const holdings = holdingsOfProduct(context, reading, warehouseId, asOf);
-  const sift = asOf && (() => productsStocked(context, reading, { warehouseId, from: 'infinity', to: asOf }));
-  const page = days.length ? await pageOfProducts(context, reading, holdings, FIELDS, sift) : NO_ROWS;
+  const likely = productsStocked(context, reading, { warehouseId, from: asOf ?? context.today, to: asOf });
+  const page = days.length ? await pageOfProducts(context, reading, holdings, FIELDS, likely) : NO_ROWS;
   for (const row of page.rows) {
     row.avgCost = unitCostText(row.value, row.qtyBase, decimals);
     row.value = amountText(row.value, decimals);

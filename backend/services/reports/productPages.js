@@ -1,7 +1,7 @@
 // The stock reports walk the products in short steps, so that other people post in between.
 import { setImmediate as letOthersIn } from 'node:timers/promises';
 import { sql } from 'kysely';
-import { companyKey, isAnyOf, rowsOf, textRowsOf } from '../../db/sql.js';
+import { companyKey, isAmong, isAnyOf, rowsOf, textRowsOf } from '../../db/sql.js';
 import { labelIn } from '../records/names.js';
 import { cursorAt, movedSince } from './reading.js';
 
@@ -28,36 +28,49 @@ function isSparse({ limit, productCount }, walked, found) {
   return passed > productCount / 100 && passed * (limit - found) > (found * productCount) / 10;
 }
 
+/** A condition for each step's products. Once the `rows` found prove sparse, it keeps to the `likely` products. */
+async function* stepsOf({ db, company }, reading, rows, likely) {
+  const { stepSize } = reading;
+  for (let from = reading, walked = 0; from; walked += stepSize) {
+    const isAhead = sql`sort_key >= ${from.sortKey}`;
+    const ahead = sql`products where company_id = ${companyKey(company)} and ${isAhead}`;
+    if (likely && isSparse(reading, walked, rows.length)) {
+      const ids = await textRowsOf(db, sql`id`, sql`${ahead} and ${isAmong('id', likely)} order by sort_key`);
+      while (ids.length) yield isAnyOf('id', ids.splice(0, stepSize).flat());
+      return;
+    }
+    yield isAhead;
+    [from] = await rowsOf(
+      db,
+      sql`select sort_key from ${ahead} order by sort_key offset ${stepSize} limit 1`,
+    );
+  }
+}
+
 /**
  * One page of rows, by product code. `rowsOfProduct` is SQL for the rows of product `p`: their `fields`, and a text
- * column `place` that tells them apart. `sift()` gives the ids of all the products that may have rows.
+ * column `place` that tells them apart. `likely` is SQL for the ids of all the products that may have rows.
  */
-export async function pageOfProducts({ db, company }, reading, rowsOfProduct, fields, sift) {
+export async function pageOfProducts(context, reading, rowsOfProduct, fields, likely) {
+  const { db, company } = context;
   const { limit } = reading;
   const shown = [...PRODUCT_FIELDS, ...fields];
-  let sifted;
-  const productsFrom = (sortKey) => sql`
-    from products where company_id = ${companyKey(company)} and sort_key >= ${sortKey}
-      and ${sifted ? isAnyOf('id', sifted) : sql`true`} order by sort_key`;
-  const step = (sortKey, most) => sql`
+  const step = (inStep, most) => sql`
     select p.sort_key, p.id as product_id, p.name as product_name, p.code as product_code,
       ${labelIn(company, 'units', 'code', 'p.baseUnitId')} as product_unit, found.*
-    from (select *, ${movedSince(company, reading)} ${productsFrom(sortKey)} limit ${reading.stepSize}) p,
+    from (
+      select *, ${movedSince(company, reading)} from products
+      where company_id = ${companyKey(company)} and ${inStep} order by sort_key limit ${reading.stepSize}) p,
       lateral (${rowsOfProduct} offset 0) found
     where (p.sort_key, found.place collate "C") >= (${reading.sortKey}, ${reading.place})
     order by p.sort_key, found.place collate "C" limit ${most}`;
 
   const columns = sql.join([...shown, 'sortKey', 'place'].map((field) => sql.ref(field)));
   const rows = [];
-  for (let from = reading, walked = 0; from; walked += reading.stepSize, await letOthersIn()) {
-    if (isSparse(reading, walked, rows.length)) sifted ??= await sift?.();
-    const found = sql`(${step(from.sortKey, limit + 1 - rows.length)}) rows`;
-    rows.push(...(await textRowsOf(db, columns, found)));
+  for await (const inStep of stepsOf(context, reading, rows, likely)) {
+    rows.push(...(await textRowsOf(db, columns, sql`(${step(inStep, limit + 1 - rows.length)}) rows`)));
     if (rows.length > limit) break;
-    [from] = await rowsOf(
-      db,
-      sql`select sort_key ${productsFrom(from.sortKey)} offset ${reading.stepSize} limit 1`,
-    );
+    await letOthersIn();
   }
   const next = rows[limit]?.slice(shown.length);
   return {

@@ -2,11 +2,7 @@
 import { sql } from 'kysely';
 import { companyKey, rowsOf } from '../../db/sql.js';
 import { inWarehouse } from './productPages.js';
-import { rowsOverProducts } from './productSteps.js';
 import { movesSince } from './reading.js';
-
-// Adding up in bulk is quicker than going product by product.
-const LONGER_STEPS = 10;
 
 /** The value that came in and went out on each day up to `to`. */
 export const valueByDay = ({ db, company }, reading, { warehouseId, to = 'infinity' }) =>
@@ -46,19 +42,8 @@ export function stockOfProduct({ upToSeq }, { warehouseId, from, to }) {
       and ${to ? sql`(pool.last_date <= ${to} or (select min(date) ${ownMoves}) <= ${to})` : sql`true`}`;
 }
 
-/** The ids of the products that held stock at the end of `to`, or moved between `from` and then. */
-export async function productsStocked(
-  context,
-  reading,
-  { warehouseId, from = '-infinity', to = 'infinity' },
-) {
-  const rows = await rowsOverProducts(
-    context,
-    LONGER_STEPS * reading.stepSize,
-    (inStep) => sql`
-      select product_id from stock_moves
-      where ${inStep('productId')} and date <= ${to}::date and seq + 0 <= ${reading.upToSeq} and ${inWarehouse(warehouseId)}
-      group by product_id having sum(qty_base) > 0 or max(date) >= ${from}::date`,
-  );
-  return rows.map(({ productId }) => productId);
-}
+/** SQL for the ids of the products that, as the reading sees it, may have been in stock between `from` and `to`. */
+export const productsStocked = ({ company }, reading, { warehouseId, from = null, to = null }) => sql`(
+  select product_id from stock_spells
+  where company_id = ${companyKey(company)} and ${inWarehouse(warehouseId)} and days && daterange(${from}, ${to}, '[]')
+  union all select product_id from ${movesSince(company, reading)} m)`;

@@ -22,14 +22,14 @@ export async function readStockMovement(context, query) {
   const days = await valueByDay(context, reading, query);
   const isEarlier = ({ date }) => date < (query.from ?? '');
   const period = days.filter((day) => !isEarlier(day));
-  const sift = () => productsStocked(context, reading, query);
+  const likely = productsStocked(context, reading, query);
   const page = days.length
     ? await pageOfProducts(
         context,
         reading,
         movementOfProduct(reading, query),
         [...QUANTITIES, ...VALUES],
-        sift,
+        likely,
       )
     : NO_ROWS;
   return {

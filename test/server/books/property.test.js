@@ -5,6 +5,7 @@ import { SHELVES } from '../../support/books/model.js';
 import { STEPS } from '../../support/books/steps.js';
 import { PRODUCTS, Trader, WAREHOUSES } from '../../support/books/trader.js';
 import { startServer } from '../../support/server.js';
+import { assertSpellsCoverStock } from '../../support/spells.js';
 
 const server = await startServer();
 
@@ -50,6 +51,7 @@ test('posting, back-dating, retrying and reversing at random keeps the books equ
   });
   const { SEED = 1, RUNS = 10 } = process.env;
   await fc.assert(trading, { seed: Number(SEED), numRuns: Number(RUNS), unbiased: true, endOnFailure: true });
+  await assertSpellsCoverStock(server.db);
 
   const wanted = [
     ...REVERSIBLE.map((entity) => `${entity} reverse`),

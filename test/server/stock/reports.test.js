@@ -220,11 +220,19 @@ test('rows that lie thousands of products apart are each found once', async () =
   await stock('P5101', -1, 3);
   await stock('P5102', 1, 1);
   await stock('P5199', -1, 1);
+  // Back-dated: a spell long before the product's other one, and a receipt that lengthens a spell.
+  await stock('P5100', 1, 60);
+  await stock('P5100', -1, 40);
+  await stock('P5103', 1, 0);
+  await stock('P5103', 1, 55);
 
   const expected = {
     'low-stock': chosen,
-    [`inventory-value?asOf=${company.day(-2)}`]: chosen,
-    [`stock-movement?from=${company.day(-3)}&to=${company.day(-2)}`]: [...chosen, 'P5101'].sort(),
+    'inventory-value': ['P0', 'P4999', 'P5000', 'P5102', 'P5103'],
+    [`inventory-value?asOf=${company.day(-2)}`]: [...chosen, 'P5103'].sort(),
+    [`inventory-value?asOf=${company.day(-50)}`]: ['P5100', 'P5103'],
+    [`inventory-value?asOf=${company.day(-20)}`]: ['P5103'],
+    [`stock-movement?from=${company.day(-3)}&to=${company.day(-2)}`]: [...chosen, 'P5101', 'P5103'].sort(),
   };
   for (const [report, codes] of Object.entries(expected))
     for (const limit of [1, 3, 100])
