@@ -5,6 +5,7 @@ import { AGES } from '../../../domain/reports/stock.js';
 import { byWarehouse, inWarehouse, pageOfProducts } from './productPages.js';
 import { sumOverProducts } from './productSteps.js';
 import { movesSince, ownMovesSince, readingAt } from './reading.js';
+import { productsStocked } from './stockHistory.js';
 
 const VALUES = AGES.map(({ valueKey }) => valueKey);
 const FIELDS = [
@@ -87,7 +88,9 @@ export async function readInventoryAge(context, { warehouseId, ...paging }) {
   const reading = await readingAt(context, paging, VALUES);
   reading.totals ??= await valueByAge(context, reading, warehouseId);
   const totals = asText({ ...reading.totals, value: sum(Object.values(reading.totals)) });
-  const page = await pageOfProducts(context, reading, agesOfProduct(context, reading, warehouseId), FIELDS);
+  const ages = agesOfProduct(context, reading, warehouseId);
+  const likely = productsStocked(context, reading, { warehouseId, from: context.today });
+  const page = await pageOfProducts(context, reading, ages, FIELDS, likely);
   return {
     ...page,
     rows: page.rows.map(asText),

@@ -226,9 +226,11 @@ test('rows that lie thousands of products apart are each found once', async () =
   await stock('P5103', 1, 0);
   await stock('P5103', 1, 55);
 
+  const heldNow = ['P0', 'P4999', 'P5000', 'P5102', 'P5103'];
   const expected = {
     'low-stock': chosen,
-    'inventory-value': ['P0', 'P4999', 'P5000', 'P5102', 'P5103'],
+    'inventory-value': heldNow,
+    'inventory-age': heldNow,
     [`inventory-value?asOf=${company.day(-2)}`]: [...chosen, 'P5103'].sort(),
     [`inventory-value?asOf=${company.day(-50)}`]: ['P5100', 'P5103'],
     [`inventory-value?asOf=${company.day(-20)}`]: ['P5103'],
