@@ -33,6 +33,4 @@ export const up = (db) =>
     drop index stock_moves_company_id_product_id_date_seq_warehouse_id_idx;
     create index moves_of_product on stock_moves (company_id, product_id, date, seq, warehouse_id)
       include (shelf_id, kind, qty_base, value);
-
-    create index on stock_balances (company_id, warehouse_id);
   `.execute(db);

@@ -34,11 +34,7 @@ function balanceOf({ qty, poolQty, poolValue, qtyUpToHere, shelfKey, ...place },
 async function fewProductsIn(context, { warehouseId, shelfId }) {
   if (!warehouseId && !shelfId) return null;
   const held = filtered(fromCompany(context, 'stockBalances').select('productId').where('qty', '>', 0), [
-    [
-      'warehouseId',
-      '=',
-      warehouseId ?? fromCompany(context, 'shelves').select('warehouseId').where('id', '=', shelfId),
-    ],
+    ['warehouseId', '=', warehouseId],
     ['shelfId', '=', shelfId],
   ]);
   return (await rowsIfFew(held, FEW_PRODUCTS))?.map(({ productId }) => productId);
