@@ -35,10 +35,7 @@ export async function listDocuments(context, type, query) {
     NEWEST_FIRST,
     query,
   );
-  const { items, nextCursor } = await (query.lines === false ? withoutLines : withLines)(
-    context,
-    type,
-    found,
-  );
+  const readPage = query.lines === false ? withoutLines : withLines;
+  const { items, nextCursor } = await readPage(context, type, found);
   return { items: await presentAll(context, type, items.map(documentOf)), nextCursor };
 }

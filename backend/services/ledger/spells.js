@@ -10,19 +10,20 @@ const GAP_BRIDGED_DAYS = 7;
 
 /** A posting's write to the spells, if it has one: only restocking, running out and back-dating change them. */
 export function spellsWrite(company, { date, pools }) {
+  const changing = pools.filter(
+    ({ before, qty, lastDate }) => isZero(before.qty) || isZero(qty) || lastDate > date,
+  );
+  if (!changing.length) return null;
   const bridgedFrom = shiftDay(date, -GAP_BRIDGED_DAYS);
-  const spells = pools
-    .filter(({ before, qty, lastDate }) => isZero(before.qty) || isZero(qty) || lastDate > date)
-    .map(({ productId, warehouseId, qty, lastDate }) => {
-      const [earlier, later] = [lastDate ?? date, date].sort();
-      return {
-        productId,
-        warehouseId,
-        first: earlier < bridgedFrom ? date : earlier,
-        last: isZero(qty) ? later : null,
-      };
-    });
-  if (!spells.length) return null;
+  const spells = changing.map(({ productId, warehouseId, qty, lastDate }) => {
+    const [earlier, later] = [lastDate ?? date, date].sort();
+    return {
+      productId,
+      warehouseId,
+      first: earlier < bridgedFrom ? date : earlier,
+      last: isZero(qty) ? later : null,
+    };
+  });
   return sql`spells as (
     insert into stock_spells as s (company_id, product_id, warehouse_id, days)
     select ${company.id}, product_id, warehouse_id, multirange(daterange(first, last, '[]'))

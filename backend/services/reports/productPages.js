@@ -22,7 +22,7 @@ function recordOf(fields, texts) {
   return record;
 }
 
-/** At the rate so far, the page would pass over a tenth of all products: as slow as sifting them all at once. */
+/** At the rate so far, the page would pass over a tenth of all products: as slow as listing the likely ones. */
 function isSparse({ limit, productCount }, walked, found) {
   const passed = walked - found;
   return passed > productCount / 100 && passed * (limit - found) > (found * productCount) / 10;

@@ -4,9 +4,9 @@ import { sql } from 'kysely';
 import { sum } from '../../../domain/decimal.js';
 import { companyKey, rowsOf } from '../../db/sql.js';
 
-/** All that `select(inStep)` gives, step by step. `inStep(column)` is SQL for that step's products. */
-export async function rowsOverProducts({ db, company }, stepSize, select) {
-  const steps = [];
+/** Adds up the one row that each `select(inStep)` gives. `inStep(column)` is SQL for that step's products. */
+export async function sumOverProducts({ db, company }, stepSize, select) {
+  const parts = [];
   for (let first = '00000000-0000-0000-0000-000000000000'; first; await letOthersIn()) {
     const [next] = await rowsOf(
       db,
@@ -15,15 +15,9 @@ export async function rowsOverProducts({ db, company }, stepSize, select) {
     );
     const inStep = (column) => sql`company_id = ${companyKey(company)} and ${sql.ref(column)} >= ${first}
       and ${next ? sql`${sql.ref(column)} < ${next.id}` : sql`true`}`;
-    steps.push(await rowsOf(db, select(inStep)));
+    parts.push(...(await rowsOf(db, select(inStep))));
     first = next?.id;
   }
-  return steps.flat();
-}
-
-/** Adds up the one row that each step selects. */
-export async function sumOverProducts(context, stepSize, select) {
-  const parts = await rowsOverProducts(context, stepSize, select);
   return Object.fromEntries(
     Object.keys(parts[0]).map((name) => [name, sum(parts, (part) => String(part[name] ?? 0)).toString()]),
   );
